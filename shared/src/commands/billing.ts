@@ -1,0 +1,3 @@
+export type BillingErrorCode = never;
+
+export const billingCommands = {};

@@ -1,0 +1,3 @@
+export type CompanyErrorCode = never;
+
+export const companyCommands = {};

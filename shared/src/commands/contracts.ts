@@ -1,0 +1,3 @@
+export type ContractsErrorCode = never;
+
+export const contractsCommands = {};

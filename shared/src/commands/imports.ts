@@ -1,0 +1,3 @@
+export type ImportsErrorCode = never;
+
+export const importsCommands = {};

@@ -1,0 +1,3 @@
+export type MessagingErrorCode = never;
+
+export const messagingCommands = {};

@@ -1,0 +1,3 @@
+export type PortalErrorCode = never;
+
+export const portalCommands = {};

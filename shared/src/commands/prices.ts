@@ -1,0 +1,3 @@
+export type PricesErrorCode = never;
+
+export const pricesCommands = {};

@@ -1,0 +1,3 @@
+export type QuotationsErrorCode = never;
+
+export const quotationsCommands = {};

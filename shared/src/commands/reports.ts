@@ -1,0 +1,3 @@
+export type ReportsErrorCode = never;
+
+export const reportsCommands = {};

@@ -1,0 +1,3 @@
+export type ShipmentsErrorCode = never;
+
+export const shipmentsCommands = {};

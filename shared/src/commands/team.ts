@@ -1,0 +1,3 @@
+export type TeamErrorCode = never;
+
+export const teamCommands = {};

@@ -1,0 +1,85 @@
+import * as z from 'zod';
+import { pickChangedFields } from '../changedFields';
+import {
+  buildOptionalTextSchema,
+  buildRequiredTextSchema,
+  countrySchema,
+  optionalEmailSchema,
+  optionalPhoneSchema,
+} from '../fieldSchemas';
+import type { RecordFields } from '../records/base';
+import { LEAD_STATUSES, type Lead, type LeadStatus } from '../records/crm';
+import { buildQueryToken, buildSearchKey, buildSearchTokens } from '../search';
+import type { Instant } from '../values';
+
+const leadFieldsSchema = z.object({
+  company: buildRequiredTextSchema(120),
+  contactName: buildOptionalTextSchema(120),
+  email: optionalEmailSchema,
+  phone: optionalPhoneSchema,
+  country: countrySchema,
+  grades: z.array(buildRequiredTextSchema(60)).max(10, 'crm.validation.tooManyGrades'),
+  notes: buildOptionalTextSchema(4000),
+  status: z.enum(LEAD_STATUSES),
+  lostReason: buildOptionalTextSchema(300),
+});
+
+export type LeadInput = z.infer<typeof leadFieldsSchema>;
+
+const lostReasonCheck = z.refine<Partial<LeadInput>>(
+  (input) => input.status !== 'Lost' || Boolean(input.lostReason),
+  {
+    path: ['lostReason'],
+    error: 'validation.required',
+  },
+);
+
+export const leadInputSchema = leadFieldsSchema.check(lostReasonCheck);
+export const leadChangesSchema = leadFieldsSchema.partial().check(lostReasonCheck);
+
+export function isClosedStatus(status: LeadStatus): boolean {
+  return status === 'Won' || status === 'Lost';
+}
+
+/** A query takes one `array-contains`, so one token encodes both the grade and the search text. */
+export function buildLeadQueryToken(searchText: string, grade?: string): string | undefined {
+  const prefix = buildQueryToken(searchText);
+  return grade ? `${grade}|${prefix}` : prefix || undefined;
+}
+
+function buildSearchFields({
+  company,
+  grades,
+}: LeadInput): Pick<Lead, 'searchKey' | 'searchTokens'> {
+  const prefixes = buildSearchTokens([company]);
+  const gradeTokens = grades.flatMap((grade) =>
+    ['', ...prefixes].map((prefix) => `${grade}|${prefix}`),
+  );
+  return { searchKey: buildSearchKey(company), searchTokens: [...prefixes, ...gradeTokens] };
+}
+
+export function buildNewLead(input: LeadInput, ownerId: string, now: Instant): RecordFields<Lead> {
+  return {
+    ...input,
+    ...buildSearchFields(input),
+    ownerId,
+    customerId: null,
+    lostReason: input.status === 'Lost' ? input.lostReason : '',
+    closedAt: isClosedStatus(input.status) ? now : null,
+  };
+}
+
+/** Returns the fields that `changes` alters in `lead`, including the derived ones. */
+export function buildLeadPatch(
+  lead: Lead,
+  changes: Partial<LeadInput>,
+  now: Instant,
+): Partial<RecordFields<Lead>> {
+  const patch: Partial<RecordFields<Lead>> = pickChangedFields(lead, changes);
+  if (patch.company || patch.grades) Object.assign(patch, buildSearchFields({ ...lead, ...patch }));
+  if (patch.status) {
+    patch.closedAt = isClosedStatus(patch.status) ? now : null;
+    if (patch.status !== 'Lost') patch.lostReason = '';
+  }
+  return patch;
+}

@@ -1,0 +1,20 @@
+import type { CurrencyCode, Decimal } from '../values';
+import type { RecordBase } from './base';
+
+export interface MaterialOffer extends RecordBase {
+  ownerId: string;
+  title: string;
+  description: string;
+  grade: string;
+  tonnes: Decimal;
+  port: string;
+  /** An Incoterms code, or the empty string. */
+  incoterm: string;
+  price: Decimal | null;
+  currency: CurrencyCode;
+  /** `MediaStore` URLs. The first is the cover. */
+  photos: string[];
+  isPublic: boolean;
+  /** Server-only. */
+  slug: string | null;
+}

@@ -1,0 +1,46 @@
+import type { CurrencyCode, Decimal, IsoDate } from '../values';
+import type { RecordBase, Searchable } from './base';
+
+export const SHIPMENT_STATUSES = ['Planned', 'Loaded', 'Shipped', 'Delivered'] as const;
+export type ShipmentStatus = (typeof SHIPMENT_STATUSES)[number];
+
+export interface ShipmentLine {
+  /** The index into the contract's `lines`. */
+  lineIndex: number;
+  grade: string;
+  tonnes: Decimal;
+  unitPrice: Decimal;
+}
+
+/** Repeats the frozen fields of its contract, so that lists and reports need no join. */
+export interface Shipment extends RecordBase, Searchable {
+  contractId: string;
+  contractNumber: string;
+  contractDate: IsoDate;
+  traderId: string;
+  customerId: string;
+  customerName: string;
+  currency: CurrencyCode;
+  fxToBase: Decimal;
+  /** 1 for the contract's first shipment. */
+  sequenceNumber: number;
+  lines: ShipmentLine[];
+  tonnes: Decimal;
+  /** Σ tonnes × unit price, in `currency`. */
+  value: Decimal;
+  /** The sum of the credit notes against this shipment, in `currency`. */
+  creditNoteTotal: Decimal;
+  containers: number;
+  vessel: string;
+  blNumber: string;
+  etd: IsoDate | null;
+  eta: IsoDate | null;
+  status: ShipmentStatus;
+  loadedAt: IsoDate | null;
+  shippedAt: IsoDate | null;
+  deliveredAt: IsoDate | null;
+  /** True once the contract is cancelled or closed short. */
+  isContractClosed: boolean;
+  /** The invoice raised at Shipped. */
+  receivableId: string | null;
+}

@@ -1,0 +1,5 @@
+import { createTenant } from './createTenant';
+import { refreshSession } from './refreshSession';
+import { requestOtp } from './requestOtp';
+
+export const sessionHandlers = { createTenant, refreshSession, requestOtp };

@@ -1,0 +1,28 @@
+import { onDocumentWritten } from 'firebase-functions/v2/firestore';
+import { onCall } from 'firebase-functions/v2/https';
+import { onSchedule } from 'firebase-functions/v2/scheduler';
+import { handleCallableRequest } from './commands/callable';
+import { runJobs } from './jobs';
+import { SECRETS } from './services/settings';
+import { handleAuditedWrite } from './triggers/audit';
+
+// Argon2id takes 19 MiB a call, so memory and concurrency are set together.
+export const executeCommand = onCall(
+  { memory: '1GiB', concurrency: 20, timeoutSeconds: 300, secrets: SECRETS },
+  handleCallableRequest,
+);
+
+export const auditRecordWrite = onDocumentWritten(
+  { document: 'tenants/{tenantId}/{collection}/{recordId}', retry: true },
+  handleAuditedWrite,
+);
+
+export const auditTenantWrite = onDocumentWritten(
+  { document: 'tenants/{tenantId}', retry: true },
+  handleAuditedWrite,
+);
+
+export const runScheduledJobs = onSchedule(
+  { schedule: '* * * * *', memory: '512MiB', timeoutSeconds: 540, secrets: SECRETS },
+  () => runJobs(Date.now()),
+);

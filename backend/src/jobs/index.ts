@@ -1,0 +1,19 @@
+import type { Instant } from '@tonnebook/shared/values';
+import * as logger from 'firebase-functions/logger';
+
+/**
+ * A job finds its due work with collection-group queries, so an idle run costs the same for any
+ * number of companies. Runs can overlap or stop halfway, so every job is idempotent.
+ */
+type Job = (now: Instant) => Promise<void>;
+
+const JOBS: Record<string, Job> = {};
+
+/** Runs every job. A failing job is logged and does not stop the others. */
+export async function runJobs(now: Instant): Promise<void> {
+  await Promise.all(
+    Object.entries(JOBS).map(([jobName, runJob]) =>
+      runJob(now).catch((error: unknown) => logger.error(`Job ${jobName} failed`, error)),
+    ),
+  );
+}

@@ -1,0 +1,26 @@
+import { PortalProvider } from '@gorhom/portal';
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import OtpHost from '../../components/session/OtpHost';
+import ConfirmationHost from '../../components/ui/ConfirmationHost';
+import { SessionContext, useSessionController } from '../../contexts/SessionContext';
+import { useStackOptions } from '../../hooks/useStackOptions';
+
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function SignedInLayout(): ReactElement | null {
+  const session = useStore(useSessionController().store, (state) => state.session);
+  const stackOptions = useStackOptions();
+  if (!session) return null;
+  return (
+    // A role change opens a new workspace, and the key then discards every screen's state.
+    <SessionContext key={session.workspace.id} value={session}>
+      <PortalProvider>
+        <Stack screenOptions={stackOptions} />
+        <ConfirmationHost />
+        <OtpHost />
+      </PortalProvider>
+    </SessionContext>
+  );
+}

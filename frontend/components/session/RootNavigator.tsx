@@ -1,0 +1,38 @@
+import { Stack } from 'expo-router';
+import { hideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { useServices } from '../../contexts/ServicesContext';
+import { SessionControllerContext } from '../../contexts/SessionContext';
+import { useTheme } from '../../contexts/ThemeContext';
+import { useStackOptions } from '../../hooks/useStackOptions';
+import { SessionController } from '../../services/session/SessionController';
+
+export default function RootNavigator(): ReactElement | null {
+  const services = useServices();
+  const theme = useTheme();
+  const stackOptions = useStackOptions();
+  const [controller] = useState(() => new SessionController(services));
+  const { isRestored, session } = useStore(controller.store);
+
+  useEffect(() => controller.start(), [controller]);
+  useEffect(() => {
+    if (isRestored) void hideAsync();
+  }, [isRestored]);
+
+  if (!isRestored) return null;
+  return (
+    <SessionControllerContext value={controller}>
+      <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
+      <Stack screenOptions={stackOptions}>
+        <Stack.Protected guard={session !== null}>
+          <Stack.Screen name="(app)" />
+        </Stack.Protected>
+        <Stack.Protected guard={session === null}>
+          <Stack.Screen name="(auth)" />
+        </Stack.Protected>
+      </Stack>
+    </SessionControllerContext>
+  );
+}

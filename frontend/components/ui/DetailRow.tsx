@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../constants/theme';
+import AppText from './AppText';
+import Row from './Row';
+
+type Props = { label: string; value: string };
+
+export default function DetailRow({ label, value }: Props): ReactElement {
+  return (
+    <Row gap="lg" style={styles.row}>
+      <AppText color="muted" style={styles.label}>
+        {label}
+      </AppText>
+      <AppText variant="bodyStrong" align="right" isNumeric selectable style={styles.value}>
+        {value}
+      </AppText>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'flex-start', paddingVertical: SPACING.md },
+  label: { maxWidth: '50%' },
+  value: { flex: 1 },
+});

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { SPACING } from '../../constants/theme';
+import Pill from './Pill';
+import Row from './Row';
+
+export type ChoiceProps<Value extends string> = {
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange(value: Value): void;
+};
+
+/** A single choice that scrolls to the edges of the screen or sheet. */
+export default function PillGroup<Value extends string>({
+  options,
+  value,
+  onChange,
+}: ChoiceProps<Value>): ReactElement {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroll}
+    >
+      <Row role="radiogroup" style={styles.content}>
+        {options.map((option) => (
+          <Pill
+            key={option.value}
+            label={option.label}
+            isSelected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </Row>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroll: {
+    flexGrow: 0,
+    flexShrink: 0,
+    marginHorizontal: -SPACING.lg,
+    marginVertical: -SPACING.xs,
+  },
+  content: { paddingHorizontal: SPACING.lg },
+});

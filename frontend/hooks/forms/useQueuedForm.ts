@@ -1,0 +1,52 @@
+import { useLocalSearchParams, usePathname } from 'expo-router';
+import type { FieldValues } from 'react-hook-form';
+import { useSession } from '../../contexts/SessionContext';
+import type { WriteOutcome } from '../../services/writeQueue/submitWrite';
+import type { WriteRequest } from '../../services/writeQueue/writeRequests';
+import { useSubmitWrite } from '../data/useSubmitWrite';
+import type { AppForm } from './useAppForm';
+import { useDraftForm, type DraftFormOptions, type Submission } from './useDraftForm';
+
+interface QueuedFormOptions<Values extends FieldValues> extends Omit<
+  DraftFormOptions<Values>,
+  'onSubmit'
+> {
+  /** May ask for confirmation, and may throw an `AppError` or a `CancellationError`. */
+  buildWrite(submission: Submission<NoInfer<Values>>): WriteRequest | Promise<WriteRequest>;
+  successMessage: string;
+  onSaved(outcome: WriteOutcome & { recordId: string }): void;
+}
+
+/** The default form: it keeps a draft and submits through the write queue, so it works offline. */
+export function useQueuedForm<Values extends FieldValues>({
+  buildWrite,
+  successMessage,
+  onSaved,
+  ...options
+}: QueuedFormOptions<Values>): AppForm<Values> {
+  const { drafts } = useSession().workspace;
+  const submitWrite = useSubmitWrite();
+  const pathname = usePathname();
+  const params = useLocalSearchParams();
+  const { draftKey } = options;
+
+  return useDraftForm({
+    ...options,
+    async onSubmit(submission) {
+      const { draft } = submission;
+      const request = await buildWrite(submission);
+      try {
+        // Once queued, the input must not also come back as a draft after a restart.
+        const outcome = await submitWrite(
+          { ...request, form: { draftKey, draft, pathname, params } },
+          successMessage,
+          () => drafts.removeDraft(draftKey),
+        );
+        onSaved({ ...outcome, recordId: request.recordId });
+      } catch (error) {
+        await drafts.saveDraft(draftKey, draft);
+        throw error;
+      }
+    },
+  });
+}

@@ -1,0 +1,5 @@
+import type { ImportsErrorCode } from '@tonnebook/shared/commands/imports';
+
+export const imports = {};
+
+export const importsErrors: Record<ImportsErrorCode, string> = {};

@@ -1,0 +1,28 @@
+export const navigation = {
+  tabs: { dashboard: 'Dashboard', leads: 'Leads', deals: 'Deals', prices: 'Prices', more: 'More' },
+  deals: {
+    contracts: 'Contracts',
+    quotations: 'Quotations',
+    shipments: 'Shipments',
+    receivables: 'Receivables',
+  },
+  sections: { sales: 'Sales', reports: 'Reports', company: 'Company', personal: 'You' },
+  menu: {
+    tasks: { title: 'Tasks', subtitle: 'Follow-ups and reminders' },
+    customers: { title: 'Customers', subtitle: 'KYC and balances' },
+    offers: { title: 'Materials gallery', subtitle: 'Offers to share with buyers' },
+    commission: { title: 'Commission', subtitle: 'By month and trader' },
+    performance: { title: 'Performance', subtitle: 'Ranking and scores' },
+    users: { title: 'Users & roles', subtitle: 'Invite and manage your team' },
+    policies: { title: 'Commission policies', subtitle: 'Rates and effective dates' },
+    weights: { title: 'Scoring weights', subtitle: 'What counts in a trader’s score' },
+    branding: { title: 'Branding', subtitle: 'Logo, address and bank details' },
+    grades: { title: 'Grades', subtitle: 'Your scrap catalogue' },
+    rates: { title: 'Exchange rates', subtitle: 'Dated rates for contracts' },
+    emailLog: { title: 'Email log', subtitle: 'What was sent, and to whom' },
+    auditLog: { title: 'Audit log', subtitle: 'Who changed what, and when' },
+    companyData: { title: 'Company data', subtitle: 'Export or delete everything' },
+    account: { title: 'Account', subtitle: 'Password, theme and app lock' },
+    unsentChanges: { title: 'Unsent changes', subtitle: 'Saved on this phone while offline' },
+  },
+};

@@ -1,0 +1,35 @@
+export const offline = {
+  banner: {
+    offline: 'You’re offline',
+    dataAge: 'data from {{time}}',
+    waiting_one: '{{count}} change waiting',
+    waiting_other: '{{count}} changes waiting',
+    rejected_one: '{{count}} change not saved',
+    rejected_other: '{{count}} changes not saved',
+    view: 'View',
+  },
+  notCached: { title: 'Not on this phone yet', message: 'This will load when you’re back online.' },
+  savedOnDevice: 'Saved on this phone. It will be sent when you’re online.',
+  draftRestored: 'We kept what you typed last time.',
+  discardDraft: 'Start over',
+  waiting: 'Waiting',
+  rejected: 'Not saved',
+  explanation:
+    'These changes are safe on this phone. Waiting ones are sent in order as soon as you’re online.',
+  empty: {
+    title: 'Everything is sent',
+    message: 'Changes you make offline wait here until you’re back online.',
+  },
+  discard: 'Discard',
+  discardTitle: 'Discard this change?',
+  discardMessage: '“{{label}}” will be removed from this phone and won’t be sent.',
+  discardConfirm: 'Discard change',
+  discarded: 'Change discarded',
+  alreadySending: 'This change is already being sent and can’t be discarded.',
+  signOut: {
+    title: 'Sign out with unsent changes?',
+    message_one: '{{count}} change hasn’t reached the server. Signing out deletes it.',
+    message_other: '{{count}} changes haven’t reached the server. Signing out deletes them.',
+    confirm: 'Delete and sign out',
+  },
+};

@@ -1,0 +1,5 @@
+import type { PricesErrorCode } from '@tonnebook/shared/commands/prices';
+
+export const prices = {};
+
+export const pricesErrors: Record<PricesErrorCode, string> = {};

@@ -1,0 +1,5 @@
+import type { ShipmentsErrorCode } from '@tonnebook/shared/commands/shipments';
+
+export const shipments = {};
+
+export const shipmentsErrors: Record<ShipmentsErrorCode, string> = {};

@@ -1,0 +1,26 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { Database } from './database';
+import { createAuthService, type AuthService } from './firebase/auth';
+import type { FirebaseClient } from './firebase/client';
+import { createCommandClient, type CommandClient } from './firebase/commands';
+import { createDatabase } from './firebase/database';
+import type { PlatformServices } from './platform';
+import type { KeyValueStorage } from './storage';
+
+/** Everything outside the app that it talks to. Entry points and tests pass it in. */
+export interface Services extends Omit<PlatformServices, 'authPersistence'> {
+  auth: AuthService;
+  commands: CommandClient;
+  database: Database;
+  storage: KeyValueStorage;
+}
+
+export function createServices(firebase: FirebaseClient, platform: PlatformServices): Services {
+  return {
+    ...platform,
+    auth: createAuthService(firebase.auth),
+    commands: createCommandClient(firebase),
+    database: createDatabase(firebase.firestore),
+    storage: AsyncStorage,
+  };
+}

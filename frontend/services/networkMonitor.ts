@@ -1,0 +1,4 @@
+export interface NetworkMonitor {
+  /** Reports the current state and every change. Returns the unsubscribe function. */
+  subscribe(listener: (isConnected: boolean) => void): () => void;
+}

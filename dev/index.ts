@@ -1,0 +1,22 @@
+import { connectAuthEmulator } from 'firebase/auth';
+import { connectFirestoreEmulator } from 'firebase/firestore';
+import { connectFunctionsEmulator } from 'firebase/functions';
+import { registerApp } from '../frontend/registerApp';
+import { createServices } from '../frontend/services/createServices';
+import { createFirebaseClient } from '../frontend/services/firebase/client';
+import { createPlatformServices } from '../frontend/services/platform';
+import { getPorts, LOOPBACK_HOST, PROJECT_ID } from './stack/addresses';
+
+const host = process.env.EXPO_PUBLIC_EMULATOR_HOST ?? LOOPBACK_HOST;
+const ports = getPorts(Number(process.env.EXPO_PUBLIC_PORT_OFFSET ?? 0));
+
+const platform = createPlatformServices();
+const firebase = createFirebaseClient(
+  { projectId: PROJECT_ID, apiKey: 'emulator' },
+  platform.authPersistence,
+);
+connectAuthEmulator(firebase.auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
+connectFirestoreEmulator(firebase.firestore, host, ports.firestore);
+connectFunctionsEmulator(firebase.functions, host, ports.functions);
+
+registerApp(createServices(firebase, platform));

@@ -1,0 +1,28 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import path from 'node:path';
+import createStaticHandler from 'sirv';
+import { LOOPBACK_HOST } from './addresses';
+import { buildAppEnvironment, DEV_DIRECTORY, getCurrentPorts } from './environment';
+import { runProcess } from './processes';
+
+/** Exports the dev entry as an optimized web build. Returns its directory. */
+export async function exportWebApp(stackDirectory: string): Promise<string> {
+  const outputDirectory = path.join(DEV_DIRECTORY, 'dist', path.basename(stackDirectory));
+  await runProcess({
+    name: 'The web export',
+    command: 'expo',
+    args: ['export', '--platform', 'web', '--output-dir', outputDirectory],
+    workingDirectory: DEV_DIRECTORY,
+    environment: buildAppEnvironment(LOOPBACK_HOST),
+    logPath: path.join(stackDirectory, 'export.log'),
+  });
+  return outputDirectory;
+}
+
+export async function serveWebApp(outputDirectory: string): Promise<void> {
+  const server = createServer(
+    createStaticHandler(outputDirectory, { single: true, dotfiles: true }),
+  );
+  await once(server.listen(getCurrentPorts().app, LOOPBACK_HOST), 'listening');
+}

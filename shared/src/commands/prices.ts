@@ -1,3 +1,38 @@
-export type PricesErrorCode = never;
+import * as z from 'zod';
+import { datedRateSchema } from '../exchangeRates';
+import { dateSchema, idSchema, positiveAmountSchema } from '../fieldSchemas';
+import { METALS } from '../reference/metals';
+import { ADMIN_ROLES } from '../roles';
+import { declareResult, defineCommand } from './definition';
 
-export const pricesCommands = {};
+export type PricesErrorCode = 'price-date-in-future' | 'no-price-entered';
+
+const metalSchema = z.enum(METALS);
+
+export const pricesCommands = {
+  /** Sets the USD per tonne prices of `date`, replacing any that the same metals already have. */
+  savePrices: defineCommand({
+    access: ADMIN_ROLES,
+    input: z.object({
+      date: dateSchema,
+      prices: z.partialRecord(metalSchema, positiveAmountSchema),
+    }),
+    result: declareResult<null>(),
+  }),
+  deletePrice: defineCommand({
+    access: ADMIN_ROLES,
+    input: z.object({ metal: metalSchema, date: dateSchema }),
+    result: declareResult<null>(),
+  }),
+  /** Replaces the rate that the two currencies have on that date, in either direction. */
+  saveExchangeRate: defineCommand({
+    access: ADMIN_ROLES,
+    input: datedRateSchema,
+    result: declareResult<null>(),
+  }),
+  deleteExchangeRate: defineCommand({
+    access: ADMIN_ROLES,
+    input: z.object({ exchangeRateId: idSchema }),
+    result: declareResult<null>(),
+  }),
+};

@@ -14,7 +14,9 @@ export interface MaterialOffer extends RecordBase {
   currency: CurrencyCode;
   /** `MediaStore` URLs. The first is the cover. */
   photos: string[];
+  /** The international number that buyers can call or message, or the empty string. */
+  contactPhone: string;
   isPublic: boolean;
-  /** Server-only. */
+  /** Server-only. It is assigned once, so a shared link survives a change of title. */
   slug: string | null;
 }

@@ -1,0 +1,13 @@
+import * as z from 'zod';
+import { buildRequiredTextSchema } from '../fieldSchemas';
+import { isManager, type Viewer } from '../permissions';
+import type { KycStatus } from '../records/kyc';
+
+export const KYC_LINK_VALIDITY_DAYS = 14;
+
+export const kycRejectionSchema = z.object({ reason: buildRequiredTextSchema(500) });
+
+/** A new link never replaces a pending review, and only a Manager reopens an approval. */
+export function canSendKycLink(viewer: Viewer, kycStatus: KycStatus): boolean {
+  return kycStatus === 'Approved' ? isManager(viewer) : kycStatus !== 'Submitted';
+}

@@ -1,0 +1,70 @@
+import * as z from 'zod';
+import { pickChangedFields } from '../changedFields';
+import {
+  buildOptionalTextSchema,
+  buildRequiredTextSchema,
+  currencySchema,
+  optionalPhoneSchema,
+  positiveAmountSchema,
+  tonnesSchema,
+} from '../fieldSchemas';
+import { formatMoney, formatTonnes } from '../format';
+import type { RecordFields } from '../records/base';
+import type { MaterialOffer } from '../records/offer';
+
+export const MAX_OFFER_PHOTOS = 10;
+
+const optionalPriceSchema = z.string().superRefine((price, context) => {
+  const issue = price && positiveAmountSchema.safeParse(price).error?.issues[0];
+  if (issue) context.addIssue(issue.message);
+});
+
+export const offerInputSchema = z.object({
+  title: buildRequiredTextSchema(120),
+  description: buildOptionalTextSchema(2000),
+  grade: buildRequiredTextSchema(60),
+  tonnes: tonnesSchema,
+  port: buildRequiredTextSchema(80),
+  incoterm: z.string().regex(/^([A-Z]{3})?$/, 'validation.invalid'),
+  /** The empty string means "on request". */
+  price: optionalPriceSchema,
+  currency: currencySchema,
+  photos: z.array(z.string().max(500)).max(MAX_OFFER_PHOTOS),
+  contactPhone: optionalPhoneSchema.regex(/^(\(?\+|$)/, 'portal.offer.validation.countryCode'),
+  isPublic: z.boolean(),
+});
+
+export type OfferInput = z.infer<typeof offerInputSchema>;
+
+export function buildNewOffer(input: OfferInput, ownerId: string): RecordFields<MaterialOffer> {
+  return { ...input, price: input.price || null, ownerId, slug: null };
+}
+
+/** Returns the fields that `changes` alters in `offer`. */
+export function buildOfferPatch(
+  offer: MaterialOffer,
+  { price, ...otherChanges }: Partial<OfferInput>,
+): Partial<RecordFields<MaterialOffer>> {
+  return pickChangedFields(offer, { ...otherChanges, price: price === '' ? null : price });
+}
+
+/** `'1250'` → `1,250 t` and `'24.38'` → `24.380 t` */
+export function formatOfferTonnes({ tonnes }: Pick<MaterialOffer, 'tonnes'>): string {
+  return formatTonnes(tonnes).replace('.000', '');
+}
+
+/** Returns `USD 2,150.00/t`, or `undefined` when the price is on request. */
+export function formatOfferPrice({
+  price,
+  currency,
+}: Pick<MaterialOffer, 'price' | 'currency'>): string | undefined {
+  return price ? `${formatMoney(price, currency)}/t` : undefined;
+}
+
+/** Returns `FOB Jebel Ali`, or the port alone without an incoterm. */
+export function formatOfferPort({
+  incoterm,
+  port,
+}: Pick<MaterialOffer, 'incoterm' | 'port'>): string {
+  return `${incoterm} ${port}`.trim();
+}

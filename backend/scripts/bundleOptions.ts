@@ -13,6 +13,7 @@ export function buildBundleOptions(functionsDirectory: string): BuildOptions {
     external: Object.keys(deploymentManifest.dependencies),
     bundle: true,
     splitting: true,
+    sourcemap: true,
     format: 'esm',
     platform: 'node',
     target: 'node20',

@@ -1,8 +1,9 @@
 import { onDocumentWritten } from 'firebase-functions/v2/firestore';
-import { onCall } from 'firebase-functions/v2/https';
+import { onCall, onRequest } from 'firebase-functions/v2/https';
 import { onSchedule } from 'firebase-functions/v2/scheduler';
 import { handleCallableRequest } from './commands/callable';
 import { runJobs } from './jobs';
+import { handlePageRequest } from './pages';
 import { SECRETS } from './services/settings';
 import { handleAuditedWrite } from './triggers/audit';
 
@@ -10,6 +11,11 @@ import { handleAuditedWrite } from './triggers/audit';
 export const executeCommand = onCall(
   { memory: '1GiB', concurrency: 20, timeoutSeconds: 300, secrets: SECRETS },
   handleCallableRequest,
+);
+
+export const pages = onRequest(
+  { memory: '1GiB', concurrency: 10, timeoutSeconds: 120, invoker: 'public', secrets: SECRETS },
+  handlePageRequest,
 );
 
 export const auditRecordWrite = onDocumentWritten(

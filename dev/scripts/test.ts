@@ -1,10 +1,16 @@
 /** Usage: test.ts [backend] [e2e] [-- runner arguments] */
 import { mkdirSync, rmSync } from 'node:fs';
 import path from 'node:path';
+import {
+  findMissingIndexes,
+  formatIndex,
+  readIndexFile,
+  readUsedIndexes,
+} from '../indexes/indexCheck';
 import { INDEX_USAGE_DIRECTORY, recordIndexUsage } from '../indexes/indexUsage';
 import { LOOPBACK_HOST, PROJECT_ID } from '../stack/addresses';
 import { RUNTIME_DIRECTORY } from '../stack/environment';
-import { assertProgramRuns, getChromiumPath } from '../stack/prerequisites';
+import { assertProgramRuns, getChromiumPath, LaunchError } from '../stack/prerequisites';
 import { exitLauncher, runLauncher, runProcess } from '../stack/processes';
 import { startStack } from '../stack/startStack';
 import { exportWebApp, serveWebApp } from '../stack/webExport';
@@ -49,6 +55,12 @@ runLauncher(async () => {
     await serveWebApp(webDirectory);
     await runProcess({ name: 'Playwright', command: 'playwright', args: ['test', ...runnerArgs] });
     await recordIndexUsage(PROJECT_ID);
+  }
+  const missingIndexes = findMissingIndexes(readUsedIndexes(), readIndexFile());
+  if (missingIndexes.length > 0) {
+    throw new LaunchError(
+      `firestore.indexes.json lacks these indexes; "npm run indexes:update" adds them:\n${missingIndexes.map(formatIndex).join('\n')}`,
+    );
   }
   await exitLauncher(0);
 });

@@ -31,6 +31,7 @@ export function buildBackendSettings(publicHost: string): Environment {
   return {
     MAIL_FROM_ADDRESS: 'mail@tonnebook.example',
     PUBLIC_BASE_URL: `http://${publicHost}:${ports.functions}/${PROJECT_ID}/us-central1/pages`,
+    WEB_APP_URL: `http://${publicHost}:${ports.app}`,
     EXPO_BASE_URL: `http://${LOOPBACK_HOST}:${ports.push}`,
   };
 }

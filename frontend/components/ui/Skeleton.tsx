@@ -16,7 +16,7 @@ import RowGroup from './RowGroup';
 
 type Props = {
   /** `detail` is a summary card above grouped rows. */
-  shape?: 'rows' | 'cards' | 'detail';
+  shape?: 'rows' | 'cards' | 'tiles' | 'detail';
   rowCount?: number;
 };
 
@@ -50,11 +50,17 @@ export default function Skeleton({ shape = 'rows', rowCount = 4 }: Props): React
           <View style={[styles.block, styles.longLine]} />
         </Card>
       )}
-      {shape === 'cards' ? (
-        rows.map((row) => <Card key={row.key}>{row}</Card>)
-      ) : (
-        <RowGroup>{rows}</RowGroup>
+      {shape === 'cards' && rows.map((row) => <Card key={row.key}>{row}</Card>)}
+      {shape === 'tiles' && (
+        <Row gap="md" isWrapping>
+          {rows.map((row) => (
+            <Card key={row.key} style={styles.tile}>
+              {row}
+            </Card>
+          ))}
+        </Row>
       )}
+      {(shape === 'rows' || shape === 'detail') && <RowGroup>{rows}</RowGroup>}
     </Animated.View>
   );
 }
@@ -62,6 +68,7 @@ export default function Skeleton({ shape = 'rows', rowCount = 4 }: Props): React
 const createStyles = (theme: Theme) =>
   StyleSheet.create({
     container: { gap: SPACING.md },
+    tile: { flexGrow: 1, flexBasis: '45%', height: 126 },
     row: { paddingVertical: SPACING.md },
     block: { borderRadius: RADII.pill, backgroundColor: theme.border },
     circle: { width: 40, height: 40 },

@@ -13,6 +13,8 @@ import { shipments, shipmentsErrors } from './shipments';
 import { team, teamErrors } from './team';
 import { common, commonErrors, validation } from './common';
 import { dashboard } from './dashboard';
+import { files } from './files';
+import { trade } from './trade';
 import { navigation } from './navigation';
 import { offline } from './offline';
 
@@ -22,6 +24,8 @@ export const en = {
   navigation,
   dashboard,
   offline,
+  files,
+  trade,
   billing,
   company,
   contracts,

@@ -1,0 +1,116 @@
+import { getMonthState, listMonths } from '@tonnebook/shared/commission/months';
+import {
+  calculateTotals,
+  compareReportLines,
+  getLineId,
+  summarizeTraders,
+  type CommissionReport,
+  type CommissionSummary,
+  type ReportLine,
+} from '@tonnebook/shared/commission/report';
+import type { CommissionRange } from '@tonnebook/shared/commission/schemas';
+import { AppError } from '@tonnebook/shared/errors';
+import { isManager, type Viewer } from '@tonnebook/shared/permissions';
+import type { CommissionLineFields } from '@tonnebook/shared/records/commission';
+import type { IsoDate, IsoMonth } from '@tonnebook/shared/values';
+import type { MemberContext } from '../context';
+import { firestore } from '../firebase';
+import { RecordTransaction } from '../recordTransaction';
+import { loadMonthLines } from './monthLines';
+import { listByShipmentIds, loadCommissionScope, type CommissionScope } from './scope';
+
+const FORMER_MEMBER_NAME = 'Former user';
+
+interface ReportScope extends CommissionScope {
+  today: IsoDate;
+  getTraderName(traderId: string): string;
+}
+
+function getVisibleTraderId(viewer: Viewer, requestedId?: string | null): string | undefined {
+  if (isManager(viewer)) return requestedId ?? undefined;
+  if (requestedId && requestedId !== viewer.id)
+    throw new AppError('not-found', `The commission of traderId ${requestedId} was not found`);
+  return viewer.id;
+}
+
+/** Runs `callback` on one consistent snapshot of what the caller may see, without taking locks. */
+export function readCommission<Result>(
+  context: MemberContext,
+  requestedTraderId: CommissionRange['traderId'],
+  callback: (scope: ReportScope) => Promise<Result>,
+): Promise<Result> {
+  const traderId = getVisibleTraderId(context.member, requestedTraderId);
+  return firestore.runTransaction(
+    async (firestoreTransaction) => {
+      const records = new RecordTransaction(context, firestoreTransaction);
+      const [scope, members] = await Promise.all([
+        loadCommissionScope(records, traderId),
+        traderId
+          ? Promise.all([records.findRecord('members', traderId)])
+          : records.listRecords({ collection: 'members' }),
+      ]);
+      const names = new Map(members.map((member) => [member?.id, member?.name]));
+      const getTraderName = (id: string): string => names.get(id) ?? FORMER_MEMBER_NAME;
+      return callback({ ...scope, today: context.today, getTraderName });
+    },
+    { readOnly: true },
+  );
+}
+
+export async function summarizeMonth(
+  { records, traderId, lastLock, today, getTraderName }: ReportScope,
+  month: IsoMonth,
+  lines: readonly CommissionLineFields[],
+): Promise<CommissionSummary> {
+  const payouts = await records.listRecords({
+    collection: 'commissionPayouts',
+    filters: [
+      ['traderId', '==', traderId],
+      ['month', '==', month],
+    ],
+  });
+  return {
+    month,
+    state: getMonthState(month, today, lastLock?.month),
+    totals: calculateTotals(lines),
+    traders: summarizeTraders(lines, payouts, getTraderName),
+  };
+}
+
+async function loadReportLines(
+  { records, getTraderName }: ReportScope,
+  lines: readonly CommissionLineFields[],
+): Promise<ReportLine[]> {
+  const shipmentIds = lines.flatMap((line) => line.shipmentId ?? []);
+  const receivables = await listByShipmentIds(records, 'receivables', shipmentIds);
+  const invoices = new Map(
+    receivables
+      .filter(({ kind, status }) => kind === 'Invoice' && status !== 'Void')
+      .map(({ shipmentId, number, status }) => [shipmentId, { number, status }]),
+  );
+  const reportLines = lines.map((line) => ({
+    ...line,
+    id: getLineId(line),
+    traderName: getTraderName(line.traderId),
+    invoice: invoices.get(line.shipmentId) ?? null,
+  }));
+  return reportLines.sort(compareReportLines);
+}
+
+export function listCommissionReports(
+  context: MemberContext,
+  { firstMonth, lastMonth, traderId }: CommissionRange,
+): Promise<CommissionReport[]> {
+  return readCommission(context, traderId, async (scope) => {
+    const reports: CommissionReport[] = [];
+    for (const month of listMonths(firstMonth, lastMonth)) {
+      const lines = await loadMonthLines(scope, month, reports.at(-1)?.lines);
+      const [summary, reportLines] = await Promise.all([
+        summarizeMonth(scope, month, lines),
+        loadReportLines(scope, lines),
+      ]);
+      reports.push({ ...summary, lines: reportLines });
+    }
+    return reports;
+  });
+}

@@ -5,6 +5,7 @@ import { registerApp } from '../frontend/registerApp';
 import { createServices } from '../frontend/services/createServices';
 import { createFirebaseClient } from '../frontend/services/firebase/client';
 import { createPlatformServices } from '../frontend/services/platform';
+import { createDeviceMediaStore } from './fakes/deviceMediaStore';
 import { getPorts, LOOPBACK_HOST, PROJECT_ID } from './stack/addresses';
 
 const host = process.env.EXPO_PUBLIC_EMULATOR_HOST ?? LOOPBACK_HOST;
@@ -19,4 +20,9 @@ connectAuthEmulator(firebase.auth, `http://${host}:${ports.auth}`, { disableWarn
 connectFirestoreEmulator(firebase.firestore, host, ports.firestore);
 connectFunctionsEmulator(firebase.functions, host, ports.functions);
 
-registerApp(createServices(firebase, platform));
+const services = createServices(firebase, platform);
+const media = process.env.EXPO_PUBLIC_DEVICE_MEDIA
+  ? createDeviceMediaStore(services.localFiles, services.storage)
+  : services.media;
+
+registerApp({ ...services, media });

@@ -1,5 +1,6 @@
 import { mkdirSync } from 'node:fs';
 import path from 'node:path';
+import { startPushServer } from '../fakes/pushServer';
 import { LOOPBACK_HOST } from './addresses';
 import { startEmulators, type StackOptions } from './emulators';
 import { getCurrentPorts } from './environment';
@@ -31,5 +32,9 @@ export async function startStack(options: StackOptions): Promise<void> {
   assertEmulatorPrerequisites();
   await assertPortsFree(options.listenHost, getCurrentPorts());
   mkdirSync(options.stackDirectory, { recursive: true });
-  await Promise.all([startEmulators(options), startMailServer(options.stackDirectory)]);
+  await Promise.all([
+    startEmulators(options),
+    startMailServer(options.stackDirectory),
+    startPushServer(getCurrentPorts().push),
+  ]);
 }

@@ -4,6 +4,7 @@ import { createAuthService, type AuthService } from './firebase/auth';
 import type { FirebaseClient } from './firebase/client';
 import { createCommandClient, type CommandClient } from './firebase/commands';
 import { createDatabase } from './firebase/database';
+import { createMediaStore, type MediaStore } from './media/mediaStore';
 import type { PlatformServices } from './platform';
 import type { KeyValueStorage } from './storage';
 
@@ -12,15 +13,18 @@ export interface Services extends Omit<PlatformServices, 'authPersistence'> {
   auth: AuthService;
   commands: CommandClient;
   database: Database;
+  media: MediaStore;
   storage: KeyValueStorage;
 }
 
 export function createServices(firebase: FirebaseClient, platform: PlatformServices): Services {
+  const commands = createCommandClient(firebase);
   return {
     ...platform,
     auth: createAuthService(firebase.auth),
-    commands: createCommandClient(firebase),
+    commands,
     database: createDatabase(firebase.firestore),
+    media: createMediaStore(commands),
     storage: AsyncStorage,
   };
 }

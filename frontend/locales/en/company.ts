@@ -1,5 +1,77 @@
 import type { CompanyErrorCode } from '@tonnebook/shared/commands/company';
 
-export const company = {};
+export const company = {
+  title: 'Branding',
+  save: 'Save branding',
+  saved: 'Branding saved',
+  writeLabel: 'Company branding',
+  preview: {
+    label: 'Letterhead preview',
+    documentTitle: 'Quotation',
+    hint: 'Buyers see this on your PDFs, emails and public pages.',
+    taxId: 'Tax ID {{taxId}}',
+  },
+  sections: {
+    look: 'Logo and colour',
+    details: 'Company details',
+    regional: 'Currency and time',
+  },
+  fields: {
+    name: 'Company name',
+    legalName: 'Legal name',
+    legalNameHint: 'Printed on documents, if it differs from the company name.',
+    address: 'Address',
+    taxId: 'Tax ID',
+    documentFooter: 'Document footer',
+    documentFooterHint: 'A line at the foot of every page, such as your phone and website.',
+    accentColor: 'Accent colour',
+    accentColorHint: 'Choose one above, or type your brand’s colour code.',
+    baseCurrencyHint: 'Reports and commission use it. It locks at your first contract.',
+    baseCurrencyLocked: 'Locked since your first contract.',
+    timeZoneHint: 'Decides when a day and a month end for your company.',
+  },
+  logo: {
+    label: 'Company logo',
+    add: 'Add logo',
+    change: 'Change logo',
+    remove: 'Remove logo',
+  },
+  colors: {
+    emerald: 'Emerald',
+    ocean: 'Ocean',
+    navy: 'Navy',
+    violet: 'Violet',
+    copper: 'Copper',
+    graphite: 'Graphite',
+  },
+  bank: {
+    title: 'Bank details',
+    add: 'Add bank details',
+    addHint: 'Printed on invoices, so buyers know where to pay.',
+    bankName: 'Bank name',
+    accountName: 'Account holder',
+    accountNumber: 'IBAN or account number',
+    swiftCode: 'SWIFT code',
+    codeNotice: 'Buyers pay to this account, so we confirm each change with a code.',
+    save: 'Save bank details',
+    saved: 'Bank details saved',
+    otpDescription: '{{bankName}} · {{accountNumber}}',
+    remove: 'Remove bank details',
+    removed: 'Bank details removed',
+  },
+  validation: {
+    colorFormat: 'Enter a colour code like #047857.',
+    colorTooLight: 'That colour is too light to read on paper. Choose a darker shade.',
+    accountNumber: 'Enter the account number with letters and digits only.',
+    swiftCode: 'A SWIFT code has 8 or 11 letters and digits.',
+  },
+};
 
-export const companyErrors: Record<CompanyErrorCode, string> = {};
+export const companyErrors: Record<CompanyErrorCode, string> = {
+  'base-currency-locked': 'The base currency can’t change after your first contract.',
+  'media-too-large': 'That file is over {{megabytes}} MB. Choose a smaller one.',
+  'media-type-unsupported': 'We can’t use that file. Choose a JPEG or PNG picture.',
+  'media-quota-exceeded': 'Your company’s file storage is full. Delete old offers to make room.',
+  'camera-denied': 'The camera is off for Tonnebook. Allow it in Settings, or choose a photo.',
+  'local-file-missing': 'The file is no longer on this phone. Please add it again.',
+};

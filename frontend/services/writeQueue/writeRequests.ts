@@ -5,6 +5,7 @@ import type { RecordFields } from '@tonnebook/shared/records/base';
 import type { Instant } from '@tonnebook/shared/values';
 import type { RecordAddress } from '../database';
 import type { Draft } from '../drafts';
+import type { WriteFiles } from '../media/writeFiles';
 
 type OwnerWrittenCollection = 'leads' | 'customers' | 'notes' | 'tasks' | 'offers';
 
@@ -22,6 +23,8 @@ export interface WriteRequest extends WriteTarget {
   payload:
     | { type: 'create' | 'update'; fields: object }
     | { type: 'command'; name: CommandName; input: unknown };
+  /** The local files that are uploaded or attached when the write is sent. */
+  files?: WriteFiles;
   /** How to reopen the form that made the write, if the server rejects it. */
   form?: {
     draftKey: string;

@@ -1,10 +1,14 @@
 import { AppError } from '@tonnebook/shared/errors';
+import { createDeviceMediaStore } from '../../../dev/fakes/deviceMediaStore';
+import { browserLocalFiles } from '../../services/browser/localFiles';
 import { FakeDatabase } from './FakeDatabase';
+import { createFakeNotifications } from './fakeNotifications';
 import { createFakePlatform } from './fakePlatform';
 import { FakeStorage } from './FakeStorage';
 
 /** `commandHandlers` maps a command's name to a function of its input. Other commands are unreachable. */
 export function createFakeServices(commandHandlers, isConnected: boolean) {
+  const storage = new FakeStorage();
   return {
     ...createFakePlatform(isConnected),
     auth: {
@@ -22,6 +26,9 @@ export function createFakeServices(commandHandlers, isConnected: boolean) {
       }),
     },
     database: new FakeDatabase(),
-    storage: new FakeStorage(),
+    localFiles: browserLocalFiles,
+    media: createDeviceMediaStore(browserLocalFiles, storage),
+    notifications: createFakeNotifications(),
+    storage,
   };
 }

@@ -15,11 +15,24 @@ export interface EmailMessage {
   /** Written to the email log, so it must hold no code or token. */
   subject: string;
   paragraphs: string[];
-  /** Shown in large type below the paragraphs. */
+  /** Shown in large type. The user asks for a new code, so such an email is never stored for retry. */
   code?: string;
   button?: { label: string; url: string };
   attachments?: EncodedFile[];
   related?: RecordLink;
   /** True when the body holds a code or link token, which must not be stored in readable form. */
   containsSecret?: boolean;
+  /** True when the sender wrote the text. The sending limits then apply to their own address too. */
+  isComposed?: boolean;
+}
+
+/** A complete email. A retry sends it unchanged. */
+export interface RenderedEmail {
+  fromName: string;
+  replyTo: { name: string; address: string };
+  to: string;
+  subject: string;
+  text: string;
+  html: string;
+  attachments: EncodedFile[];
 }

@@ -1,74 +1,62 @@
+import { createHash } from 'node:crypto';
+import type { EmailOutcome } from '@tonnebook/shared/commands/messaging';
+import { DAY_MS } from '@tonnebook/shared/dates';
+import type { RecordFields } from '@tonnebook/shared/records/base';
 import type { EmailLog } from '@tonnebook/shared/records/messaging';
 import { runRecordTransaction } from '../recordTransaction';
-import { MAIL_FROM_ADDRESS, SMTP_URL } from '../settings';
+import { buildLease, sendLeasedEmail } from './attempts';
 import type { EmailContext, EmailMessage } from './message';
-import { renderEmailHtml, renderEmailText } from './template';
+import { storeOutboxEmail } from './outbox';
+import { consumeEmailQuota } from './sendingLimits';
+import { renderEmail } from './template';
 
-const SMTP_TIMEOUT_MS = 15_000;
+const OUTBOX_LIFETIME_MS = 7 * DAY_MS;
 
-async function transmitMessage(
-  { tenant, member }: EmailContext,
-  message: EmailMessage,
-): Promise<string> {
-  const { createTransport } = await import('nodemailer');
-  const transport = createTransport({
-    url: SMTP_URL.value(),
-    connectionTimeout: SMTP_TIMEOUT_MS,
-    greetingTimeout: SMTP_TIMEOUT_MS,
-    socketTimeout: SMTP_TIMEOUT_MS,
-  });
-  const { messageId } = await transport.sendMail({
-    from: { name: tenant.name, address: MAIL_FROM_ADDRESS.value() },
-    replyTo: { name: member.name, address: member.email },
-    to: message.to,
-    subject: message.subject,
-    text: renderEmailText(message),
-    html: renderEmailHtml(tenant, message),
-    attachments: message.attachments?.map((file) => ({
-      filename: file.fileName,
-      contentType: file.mimeType,
-      content: file.base64,
-      encoding: 'base64',
-    })),
-  });
-  return messageId;
+/** Clients choose `operationId`, so the id also depends on the sender. */
+function buildEmailId({ member, operationId }: EmailContext): string {
+  return createHash('sha256').update(`${member.id}:${operationId}`).digest('hex').slice(0, 32);
 }
 
-/** Logs and sends `message`. Call it outside a transaction. An SMTP error gives status Failed. */
+function buildLogFields(
+  { member, now }: EmailContext,
+  message: EmailMessage,
+): RecordFields<EmailLog> {
+  return {
+    senderId: member.id,
+    to: message.to,
+    subject: message.subject,
+    body: message.containsSecret ? null : message.paragraphs.join('\n\n'),
+    attachmentNames: message.attachments?.map((file) => file.fileName) ?? [],
+    relatedCollection: message.related?.collection ?? null,
+    relatedId: message.related?.id ?? null,
+    sentAt: null,
+    providerId: null,
+    failure: null,
+    retryExpiresAt: message.code ? null : now + OUTBOX_LIFETIME_MS,
+    ...buildLease(1, now),
+  };
+}
+
+/**
+ * Logs and sends `message`, once per `operationId`. Call it outside a transaction. An SMTP error
+ * gives status Failed. It throws if the sender is unverified or over quota, except for the app's
+ * own emails to that sender.
+ */
 export async function sendEmail(
   context: EmailContext,
   message: EmailMessage,
-): Promise<Pick<EmailLog, 'id' | 'status'>> {
-  const id = context.operationId;
-  const existingLog = await runRecordTransaction(context, async (transaction) => {
-    const log = await transaction.findRecord('emailLogs', id);
-    if (log) return log;
-    transaction.createRecord(
-      'emailLogs',
-      {
-        senderId: context.member.id,
-        to: message.to,
-        subject: message.subject,
-        relatedCollection: message.related?.collection ?? null,
-        relatedId: message.related?.id ?? null,
-        status: 'Queued',
-        sentAt: null,
-        providerId: null,
-      },
-      id,
-    );
-    return undefined;
-  });
-  if (existingLog) return { id, status: existingLog.status };
+): Promise<EmailOutcome> {
+  const id = buildEmailId(context);
+  const email = renderEmail(context, message);
+  const { log, isReplay } = await runRecordTransaction(context, async (transaction) => {
+    const existingLog = await transaction.findRecord('emailLogs', id);
+    if (existingLog) return { log: existingLog, isReplay: true };
 
-  const providerId = await transmitMessage(context, message).catch(() => null);
-  const status = providerId ? 'Sent' : 'Failed';
-  await runRecordTransaction(context, async (transaction) =>
-    transaction.updateRecord('emailLogs', id, {
-      status,
-      providerId,
-      sentAt: providerId ? context.now : null,
-    }),
-  );
-  return { id, status };
+    if (message.isComposed || message.to !== context.member.email)
+      await consumeEmailQuota(transaction, context);
+    const newLog = transaction.createRecord('emailLogs', buildLogFields(context, message), id);
+    if (newLog.retryExpiresAt !== null) storeOutboxEmail(transaction, id, email);
+    return { log: newLog, isReplay: false };
+  });
+  return isReplay ? { id, status: log.status } : sendLeasedEmail(context, log, email);
 }

@@ -1,13 +1,13 @@
-import type { UserNotification } from '@tonnebook/shared/records/messaging';
+import type { NotificationContent } from '@tonnebook/shared/notifications';
 import type { RecordTransaction } from '../recordTransaction';
-
-type NewNotification = Pick<UserNotification, 'recipientId' | 'title' | 'body' | 'link'>;
+import { queuePush } from './pushOutbox';
 
 /** Notifies a member when `transaction` commits. Members are not notified of their own actions. */
 export function createNotification(
   transaction: RecordTransaction,
-  notification: NewNotification,
+  notification: NotificationContent & { recipientId: string },
 ): void {
   if (notification.recipientId === transaction.context.actorId) return;
-  transaction.createRecord('notifications', { ...notification, isRead: false });
+  const { id } = transaction.createRecord('notifications', { ...notification, isRead: false });
+  queuePush(transaction, id);
 }

@@ -1,0 +1,31 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { CommandResult, ParsedInput } from '@tonnebook/shared/commands/index';
+import { convertToLineInput } from '@tonnebook/shared/lineInput';
+import { getBuyerLink, getQuotationStatus } from '@tonnebook/shared/quotations';
+import type { MemberContext } from '../../services/context';
+import { priceLinesAtMarket } from '../../services/linePricing';
+import { runOperation } from '../../services/operations';
+import { buildBuyerFields } from '../../services/quotations/quotationFields';
+
+export function repriceQuotation(
+  context: MemberContext,
+  { quotationId }: ParsedInput<'repriceQuotation'>,
+): Promise<CommandResult<'repriceQuotation'>> {
+  const { member, today } = context;
+  return runOperation(context, async (transaction) => {
+    const quotation = await transaction.getAccessibleRecord(member, 'quotations', quotationId);
+    const { version, currency, total: previousTotal } = quotation;
+    if (getQuotationStatus(quotation, today) !== 'Draft') return { version, previousTotal };
+
+    const { collection, id } = getBuyerLink(quotation);
+    const lines = quotation.lines.map(convertToLineInput);
+    const patch = {
+      ...buildBuyerFields(await transaction.getRecord(collection, id), quotation.number),
+      ...(await priceLinesAtMarket(transaction, { lines, currency }, today)),
+      issueDate: today,
+    };
+    if (isDeepStrictEqual({ ...quotation, ...patch }, quotation)) return { version, previousTotal };
+    transaction.updateRecord('quotations', quotationId, patch);
+    return { version: version + 1, previousTotal };
+  });
+}

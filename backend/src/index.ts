@@ -1,4 +1,4 @@
-import { onDocumentWritten } from 'firebase-functions/v2/firestore';
+import { onDocumentCreated, onDocumentWritten } from 'firebase-functions/v2/firestore';
 import { onCall, onRequest } from 'firebase-functions/v2/https';
 import { onSchedule } from 'firebase-functions/v2/scheduler';
 import { handleCallableRequest } from './commands/callable';
@@ -6,6 +6,8 @@ import { runJobs } from './jobs';
 import { handlePageRequest } from './pages';
 import { SECRETS } from './services/settings';
 import { handleAuditedWrite } from './triggers/audit';
+import { handlePushQueued } from './triggers/push';
+import { handleTimelineWrite } from './triggers/timeline';
 
 // Argon2id takes 19 MiB a call, so memory and concurrency are set together.
 export const executeCommand = onCall(
@@ -18,14 +20,24 @@ export const pages = onRequest(
   handlePageRequest,
 );
 
-export const auditRecordWrite = onDocumentWritten(
+export const logRecordWrite = onDocumentWritten(
   { document: 'tenants/{tenantId}/{collection}/{recordId}', retry: true },
+  (event) => Promise.all([handleAuditedWrite(event), handleTimelineWrite(event)]),
+);
+
+export const logTenantWrite = onDocumentWritten(
+  { document: 'tenants/{tenantId}', retry: true },
   handleAuditedWrite,
 );
 
-export const auditTenantWrite = onDocumentWritten(
-  { document: 'tenants/{tenantId}', retry: true },
-  handleAuditedWrite,
+export const logEmailActivity = onDocumentWritten(
+  { document: 'tenants/{tenantId}/system/logs/emailLogs/{recordId}', retry: true },
+  handleTimelineWrite,
+);
+
+export const deliverQueuedPush = onDocumentCreated(
+  'tenants/{tenantId}/system/private/pushOutbox/{notificationId}',
+  handlePushQueued,
 );
 
 export const runScheduledJobs = onSchedule(

@@ -40,6 +40,7 @@ function printSummary(publicHost: string): void {
     [
       `\nApp in a browser  http://${publicHost}:${ports.app}`,
       `Email inbox       http://${LOOPBACK_HOST}:${ports.inbox}`,
+      `Sent pushes       http://${LOOPBACK_HOST}:${ports.push}`,
       `\nTest logins, with the password ${TEST_PASSWORD}`,
       ...demoLogins,
       `  Admin    ${SECOND_COMPANY_LOGIN.email} (second company)\n`,

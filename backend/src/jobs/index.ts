@@ -1,5 +1,11 @@
 import type { Instant } from '@tonnebook/shared/values';
 import * as logger from 'firebase-functions/logger';
+import { checkPushReceipts } from './checkPushReceipts';
+import { deliverPendingPushes } from './deliverPendingPushes';
+import { expireQuotations } from './expireQuotations';
+import { removeUnusedMedia } from './removeUnusedMedia';
+import { retryEmails } from './retryEmails';
+import { sendTaskReminders } from './sendTaskReminders';
 
 /**
  * A job finds its due work with collection-group queries, so an idle run costs the same for any
@@ -7,7 +13,14 @@ import * as logger from 'firebase-functions/logger';
  */
 type Job = (now: Instant) => Promise<void>;
 
-const JOBS: Record<string, Job> = {};
+const JOBS: Record<string, Job> = {
+  checkPushReceipts,
+  deliverPendingPushes,
+  expireQuotations,
+  removeUnusedMedia,
+  retryEmails,
+  sendTaskReminders,
+};
 
 /** Runs every job. A failing job is logged and does not stop the others. */
 export async function runJobs(now: Instant): Promise<void> {

@@ -11,6 +11,7 @@ import {
 import { formatMoney, formatTonnes } from '../format';
 import type { RecordFields } from '../records/base';
 import type { MaterialOffer } from '../records/offer';
+import { formatDeliveryTerms, isIncoterm } from '../reference/incoterms';
 
 export const MAX_OFFER_PHOTOS = 10;
 
@@ -25,16 +26,24 @@ export const offerInputSchema = z.object({
   grade: buildRequiredTextSchema(60),
   tonnes: tonnesSchema,
   port: buildRequiredTextSchema(80),
-  incoterm: z.string().regex(/^([A-Z]{3})?$/, 'validation.invalid'),
+  incoterm: z
+    .string()
+    .refine((code): boolean => code === '' || isIncoterm(code), 'validation.invalid'),
   /** The empty string means "on request". */
   price: optionalPriceSchema,
   currency: currencySchema,
-  photos: z.array(z.string().max(500)).max(MAX_OFFER_PHOTOS),
+  /** Stored URLs, and the local URIs of photos that are not uploaded yet. */
+  photos: z.array(z.string()).max(MAX_OFFER_PHOTOS),
   contactPhone: optionalPhoneSchema.regex(/^(\(?\+|$)/, 'portal.offer.validation.countryCode'),
   isPublic: z.boolean(),
 });
 
 export type OfferInput = z.infer<typeof offerInputSchema>;
+
+/** An edit as the server receives it, when every photo is a stored URL. */
+export const offerChangesSchema = offerInputSchema
+  .extend({ photos: z.array(z.string().max(500)).max(MAX_OFFER_PHOTOS) })
+  .partial();
 
 export function buildNewOffer(input: OfferInput, ownerId: string): RecordFields<MaterialOffer> {
   return { ...input, price: input.price || null, ownerId, slug: null };
@@ -66,5 +75,5 @@ export function formatOfferPort({
   incoterm,
   port,
 }: Pick<MaterialOffer, 'incoterm' | 'port'>): string {
-  return `${incoterm} ${port}`.trim();
+  return formatDeliveryTerms(incoterm, port);
 }

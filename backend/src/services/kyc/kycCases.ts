@@ -24,11 +24,9 @@ function decodeCase(snapshot: DocumentSnapshot): KycCase {
   return { draft: EMPTY_KYC_DRAFT, submission: null, ...snapshot.data() };
 }
 
-export async function findKycSubmission(
-  tenantId: string,
-  customerId: string,
-): Promise<KycSubmission | null> {
-  return decodeCase(await getCaseReference(tenantId, customerId).get()).submission;
+/** Reads outside a transaction. */
+export async function readKycCase(tenantId: string, customerId: string): Promise<KycCase> {
+  return decodeCase(await getCaseReference(tenantId, customerId).get());
 }
 
 export async function getKycCase(
@@ -48,7 +46,7 @@ export function saveKycCase(
   transaction.deferWrite((firestoreTransaction) => firestoreTransaction.set(reference, kycCase));
 }
 
-/** Deletes the data and revokes the link. The caller removes the customer's media afterwards. */
+/** Deletes the data and revokes the link. Call `removeUnusedKycDocuments` after the commit. */
 export async function deleteKycCase(
   transaction: RecordTransaction,
   customerId: string,

@@ -1,0 +1,17 @@
+import type { ParsedInput } from '@tonnebook/shared/commands/index';
+import type { MemberContext } from '../../services/context';
+import { removeRecordMedia } from '../../services/media/mediaFiles';
+import { runOperation } from '../../services/operations';
+
+export async function deleteOffer(
+  context: MemberContext,
+  { offerId }: ParsedInput<'deleteOffer'>,
+): Promise<null> {
+  await runOperation(context, async (transaction) => {
+    const offer = await transaction.getAccessibleRecord(context.member, 'offers', offerId);
+    transaction.deleteRecord('offers', offer);
+    return null;
+  });
+  await removeRecordMedia(context.tenantId, { kind: 'offerPhoto', recordId: offerId });
+  return null;
+}

@@ -6,6 +6,7 @@ import { runJobs } from './jobs';
 import { handlePageRequest } from './pages';
 import { SECRETS } from './services/settings';
 import { handleAuditedWrite } from './triggers/audit';
+import { handleOfferWrite } from './triggers/offerSlugs';
 import { handlePushQueued } from './triggers/push';
 import { handleTimelineWrite } from './triggers/timeline';
 
@@ -38,6 +39,11 @@ export const logEmailActivity = onDocumentWritten(
 export const deliverQueuedPush = onDocumentCreated(
   'tenants/{tenantId}/system/private/pushOutbox/{notificationId}',
   handlePushQueued,
+);
+
+export const assignOfferSlugs = onDocumentWritten(
+  { document: 'tenants/{tenantId}/offers/{offerId}', retry: true },
+  handleOfferWrite,
 );
 
 export const runScheduledJobs = onSchedule(

@@ -2,6 +2,7 @@ import { PortalProvider } from '@gorhom/portal';
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
+import NotificationRuntime from '../../components/notifications/NotificationRuntime';
 import OtpHost from '../../components/session/OtpHost';
 import ConfirmationHost from '../../components/ui/ConfirmationHost';
 import { SessionContext, useSessionController } from '../../contexts/SessionContext';
@@ -18,6 +19,7 @@ export default function SignedInLayout(): ReactElement | null {
     <SessionContext key={session.workspace.id} value={session}>
       <PortalProvider>
         <Stack screenOptions={stackOptions} />
+        <NotificationRuntime />
         <ConfirmationHost />
         <OtpHost />
       </PortalProvider>

@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { useServices } from '../../contexts/ServicesContext';
 import { SessionControllerContext } from '../../contexts/SessionContext';
 import { useTheme } from '../../contexts/ThemeContext';
+import { useDeviceCleanup } from '../../hooks/useDeviceCleanup';
 import { useStackOptions } from '../../hooks/useStackOptions';
 import { SessionController } from '../../services/session/SessionController';
 
@@ -16,6 +17,7 @@ export default function RootNavigator(): ReactElement | null {
   const [controller] = useState(() => new SessionController(services));
   const { isRestored, session } = useStore(controller.store);
 
+  useDeviceCleanup(controller);
   useEffect(() => controller.start(), [controller]);
   useEffect(() => {
     if (isRestored) void hideAsync();

@@ -7,6 +7,13 @@ export const navigation = {
     receivables: 'Receivables',
   },
   sections: { sales: 'Sales', reports: 'Reports', company: 'Company', personal: 'You' },
+  overdueTasks_one: '{{count}} overdue task',
+  overdueTasks_other: '{{count}} overdue tasks',
+  badge: {
+    tasks: '{{count}} late',
+    customers: '{{count}} to review',
+    unsentChanges: '{{count}} unsent',
+  },
   menu: {
     tasks: { title: 'Tasks', subtitle: 'Follow-ups and reminders' },
     customers: { title: 'Customers', subtitle: 'KYC and balances' },

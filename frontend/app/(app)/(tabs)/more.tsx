@@ -1,25 +1,57 @@
+import { buildKycReviewQuery } from '@tonnebook/shared/dashboard/attention';
+import { isManager } from '@tonnebook/shared/permissions';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import TabScreen from '../../../components/layout/TabScreen';
 import AppText from '../../../components/ui/AppText';
+import Badge from '../../../components/ui/Badge';
 import Button from '../../../components/ui/Button';
 import Column from '../../../components/ui/Column';
+import IconButton from '../../../components/ui/IconButton';
 import IconCircle from '../../../components/ui/IconCircle';
 import ListRow from '../../../components/ui/ListRow';
 import RowGroup from '../../../components/ui/RowGroup';
-import { MORE_MENU } from '../../../constants/moreMenu';
+import { MORE_MENU, type MenuItem } from '../../../constants/moreMenu';
 import { useSession } from '../../../contexts/SessionContext';
+import { useAggregate } from '../../../hooks/data/useAggregate';
+import { useUnsentWrites } from '../../../hooks/data/useQueuedWrites';
 import { useSignOut } from '../../../hooks/useSignOut';
+import { useOverdueTaskCount } from '../../../hooks/useTasks';
 
 export default function MoreScreen(): ReactElement {
   const { t } = useTranslation();
   const { member } = useSession();
   const signOutAction = useSignOut();
+  const badgeCounts = {
+    tasks: useOverdueTaskCount(),
+    customers: useAggregate(buildKycReviewQuery(), { isEnabled: isManager(member) }).data?.count,
+    unsentChanges: useUnsentWrites().length,
+  };
+
+  function renderBadge(name: MenuItem['name']): ReactNode {
+    const hasBadge =
+      name === 'tasks' || name === 'unsentChanges' || (name === 'customers' && isManager(member));
+    if (!hasBadge || !badgeCounts[name]) return null;
+    return (
+      <Badge
+        label={t(`navigation.badge.${name}`, { count: badgeCounts[name] })}
+        tone={name === 'tasks' ? 'danger' : 'warning'}
+      />
+    );
+  }
+
   return (
     <TabScreen
       title={t('navigation.tabs.more')}
       subtitle={`${member.name} · ${t(`common.role.${member.role}`)}`}
+      headerActions={
+        <IconButton
+          icon="search-outline"
+          label={t('common.search')}
+          onPress={() => router.push('/search')}
+        />
+      }
     >
       {MORE_MENU.map((section) => (
         <Column key={section.name} gap="sm">
@@ -35,6 +67,7 @@ export default function MoreScreen(): ReactElement {
                   title={t(`navigation.menu.${name}.title`)}
                   subtitle={t(`navigation.menu.${name}.subtitle`)}
                   leading={<IconCircle icon={icon} tone={tone} />}
+                  trailing={renderBadge(name)}
                   onPress={() => router.push(href)}
                 />
               ))}

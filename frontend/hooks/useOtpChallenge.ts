@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { getErrorMessage } from '../services/errorMessages';
 import type { OtpPrompt } from '../services/otpPrompt';
 import { useAction, type Action } from './useAction';
+import { useCountdown } from './useCountdown';
 import { useLatestRef } from './useLatestRef';
 
 const RESEND_DELAY_SECONDS = 30;
@@ -20,7 +21,7 @@ interface OtpChallengeState {
 /** Requests a code on mount. An error that is not about the code closes the dialog and goes to the caller. */
 export function useOtpChallenge(prompt: OtpPrompt): OtpChallengeState {
   const [attemptsLeft, setAttemptsLeft] = useState<number>();
-  const [secondsUntilResend, setSecondsUntilResend] = useState(0);
+  const resendCountdown = useCountdown();
   const [error, setError] = useState<AppError>();
 
   function handleError(failure: unknown): void {
@@ -35,7 +36,7 @@ export function useOtpChallenge(prompt: OtpPrompt): OtpChallengeState {
   const requestAction = useAction(async () => {
     setError(undefined);
     setAttemptsLeft((await prompt.requestCode()).attemptsLeft);
-    setSecondsUntilResend(RESEND_DELAY_SECONDS);
+    resendCountdown.startCountdown(RESEND_DELAY_SECONDS);
   }, handleError);
 
   const submitAction = useAction((code: string) => {
@@ -46,17 +47,11 @@ export function useOtpChallenge(prompt: OtpPrompt): OtpChallengeState {
   const requestActionRef = useLatestRef(requestAction);
   useEffect(() => void requestActionRef.current.run(), [requestActionRef]);
 
-  useEffect(() => {
-    if (secondsUntilResend === 0) return undefined;
-    const timer = setTimeout(() => setSecondsUntilResend(secondsUntilResend - 1), 1_000);
-    return () => clearTimeout(timer);
-  }, [secondsUntilResend]);
-
   return {
     requestAction,
     submitAction,
     attemptsLeft,
-    secondsUntilResend,
+    secondsUntilResend: resendCountdown.secondsLeft,
     errorMessage: error && getErrorMessage(error),
     isLocked: error?.code === 'otp-locked',
   };

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { AuditEntry } from '@tonnebook/shared/records/audit';
+import type { AuditEntry, AuditSubject } from '@tonnebook/shared/records/audit';
 import type { RecordFields } from '@tonnebook/shared/records/base';
 
 type Fields = Record<string, unknown>;
@@ -20,6 +20,18 @@ const METADATA_FIELDS = [
   'searchTokens',
 ];
 const LABEL_FIELDS = ['number', 'company', 'title', 'name', 'contractNumber', 'email', 'code'];
+const SUBJECT_FIELDS: (keyof AuditSubject)[] = [
+  'currency',
+  'fromCurrency',
+  'toCurrency',
+  'metal',
+  'month',
+  'sequenceNumber',
+  'traderId',
+  'receivableId',
+  'linkedType',
+  'linkedId',
+];
 
 /** Returns the business fields of `record` that differ from those of `otherRecord`. */
 function pickDifferingFields(record: object, otherRecord: object | null): Fields {
@@ -44,6 +56,11 @@ export function buildAuditFields(write: AuditedWrite): RecordFields<AuditEntry> 
     ...write,
     action: getAction(write),
     entityLabel: String(LABEL_FIELDS.map((fieldName) => fields[fieldName]).find(Boolean) ?? ''),
+    subject: Object.fromEntries(
+      SUBJECT_FIELDS.map((fieldName) => [fieldName, fields[fieldName]]).filter(
+        ([, value]) => value,
+      ),
+    ),
     before: before && pickDifferingFields(before, after),
     after: after && pickDifferingFields(after, before),
   };

@@ -4,6 +4,7 @@ import { AppError } from '@tonnebook/shared/errors';
 import type { Member } from '@tonnebook/shared/records/team';
 import type { Role } from '@tonnebook/shared/roles';
 import type { CallerToken, MemberContext, UserContext } from './context';
+import { findMemberProfile } from './members';
 import { RecordReader } from './recordReader';
 
 /** Loads the caller's member and tenant, and rejects a session that has been ended. */
@@ -11,16 +12,13 @@ export async function loadSessionProfile(
   tenantId: string,
   token: CallerToken,
 ): Promise<SessionProfile> {
-  const records = new RecordReader(tenantId);
-  const [member, tenant] = await Promise.all([
-    records.findRecord('members', token.uid),
-    records.findRecord('tenants', tenantId),
-  ]);
-  if (!member || !tenant)
+  const profile = await findMemberProfile(new RecordReader(tenantId), token.uid);
+  if (!profile)
     throw new AppError(
       'unauthenticated',
       `User ${token.uid} is not a member of tenant ${tenantId}`,
     );
+  const { member, tenant } = profile;
   if (tenant.deletionDueAt !== null)
     throw new AppError('company-deleted', `Tenant ${tenantId} is scheduled for deletion`);
   if (!member.active) throw new AppError('account-disabled', `Member ${member.id} is deactivated`);
@@ -30,7 +28,7 @@ export async function loadSessionProfile(
       `auth_time ${token.auth_time} is before sessionsValidAfter`,
     );
   }
-  return { member, tenant };
+  return profile;
 }
 
 /** Applies the same session checks as `isMember` in `firestore.rules`. */

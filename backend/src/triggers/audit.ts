@@ -3,6 +3,7 @@ import type { RecordBase } from '@tonnebook/shared/records/base';
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import { buildAuditFields } from '../services/auditEntries';
 import { buildCreationMetadata } from '../services/recordMetadata';
+import { RecordReader } from '../services/recordReader';
 import { decodeSnapshot, getCollection } from '../services/references';
 
 export interface RecordWriteEvent {
@@ -11,9 +12,15 @@ export interface RecordWriteEvent {
   data?: { before: DocumentSnapshot; after: DocumentSnapshot };
 }
 
+/** An event can be retried for days, and must not re-create data that the deletion job removes. */
+async function isTenantDeleted(tenantId: string): Promise<boolean> {
+  const tenant = await new RecordReader(tenantId).findRecord('tenants', tenantId);
+  return !tenant || (tenant.deletionDueAt !== null && tenant.deletionDueAt <= Date.now());
+}
+
 /** Writes the audit entry of a create or update. A repeated event overwrites its own entry. */
 export async function handleAuditedWrite({ id, params, data }: RecordWriteEvent): Promise<void> {
-  if (!data?.after.exists) return;
+  if (!data?.after.exists || (await isTenantDeleted(params.tenantId))) return;
   const after = decodeSnapshot<RecordBase>(data.after);
   const entry = {
     ...buildAuditFields({

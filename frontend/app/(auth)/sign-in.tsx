@@ -1,3 +1,4 @@
+import { existingPasswordSchema } from '@tonnebook/shared/commands/session';
 import { emailSchema } from '@tonnebook/shared/fieldSchemas';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -17,10 +18,7 @@ import { usePendingSignUp } from '../../hooks/usePendingSignUp';
 import { translateErrorCode } from '../../services/errorMessages';
 import { signInMember } from '../../services/session/accounts';
 
-const signInSchema = z.object({
-  email: emailSchema,
-  password: z.string().min(1, 'validation.required'),
-});
+const signInSchema = z.object({ email: emailSchema, password: existingPasswordSchema });
 
 export default function SignInScreen(): ReactElement {
   const { t } = useTranslation();
@@ -37,16 +35,29 @@ export default function SignInScreen(): ReactElement {
     },
   });
 
+  function openForgotPassword(): void {
+    const email = form.methods.getValues('email');
+    router.push({ pathname: '/forgot-password', params: { email } });
+  }
+
   return (
     <AuthScreen
       subtitle={t('session.signIn.subtitle')}
       links={
-        <Button
-          label={t('session.signIn.signUpLink')}
-          variant="text"
-          isCompact
-          onPress={() => router.push('/sign-up')}
-        />
+        <>
+          <Button
+            label={t('session.signIn.signUpLink')}
+            variant="text"
+            isCompact
+            onPress={() => router.push('/sign-up')}
+          />
+          <Button
+            label={t('team.join.link')}
+            variant="text"
+            isCompact
+            onPress={() => router.push('/join')}
+          />
+        </>
       }
     >
       {endReason && <Notice message={translateErrorCode(endReason)} />}
@@ -74,6 +85,12 @@ export default function SignInScreen(): ReactElement {
         onSubmitEditing={form.submit}
       />
       <SubmitSection form={form} submitLabel={t('session.signIn.submit')} />
+      <Button
+        label={t('team.forgotPassword.link')}
+        variant="text"
+        isCompact
+        onPress={openForgotPassword}
+      />
     </AuthScreen>
   );
 }

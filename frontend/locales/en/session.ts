@@ -57,7 +57,7 @@ export const sessionErrors: Record<SessionErrorCode, string> = {
   'email-in-use': 'This email already has an account. Sign in instead.',
   'account-disabled': 'Your account has been deactivated. Ask your Admin.',
   'company-deleted':
-    'This company is being deleted. An Admin can cancel that from the emailed link.',
+    'This company is being deleted. An Admin can cancel that from the emailed link; “Forgot password?” sends it again.',
   'otp-required': 'This needs a one-time code.',
   'otp-incorrect': 'That code isn’t right. Use the one in the latest email.',
   'otp-expired': 'That code has expired. Ask for a new one.',

@@ -1,5 +1,162 @@
 import type { TeamErrorCode } from '@tonnebook/shared/commands/team';
+import { audit } from './team/audit';
 
-export const team = {};
+export const team = {
+  audit,
+  users: {
+    title: 'Users & roles',
+    active: 'Active · {{count}}',
+    invited: 'Invited · {{count}}',
+    inactive: 'No longer active · {{count}}',
+    ownName: '{{name}} (you)',
+    alone: {
+      title: 'Bring your team in',
+      message: 'Invite your traders and managers. Each gets their own sign-in.',
+    },
+  },
+  roleDescription: {
+    Admin: 'Everything a Manager can do, plus users, policies, branding and company data.',
+    Manager: 'Sees and edits everyone’s leads, deals and receivables, and runs the reports.',
+    Trader: 'Works their own leads, customers and deals, and sees their own commission.',
+  },
+  member: {
+    title: 'User',
+    role: 'Role',
+    joined: 'Joined',
+    deactivated: 'Deactivated',
+    deleted: 'Deleted',
+    deletedNotice: 'They deleted their account. Their deals stay in your books.',
+    lastAdminNotice:
+      'This is your company’s only Admin. Make someone else an Admin before changing or deactivating this user.',
+    changeRole: 'Change role',
+    roleChange: '{{name}}: {{previousRole}} → {{role}}',
+    roleChanged: '{{name}}’s role is now {{role}}',
+    activity: 'Their changes',
+    activityHint: 'In the audit log',
+    reassign: 'Reassign their work',
+    reassignHint: 'Give their leads, customers and tasks to a colleague',
+    deactivate: 'Deactivate',
+    deactivateHint: 'Signs them out at once. You can undo this.',
+    deactivateTitle: 'Deactivate {{name}}?',
+    deactivateMessage:
+      'They are signed out at once and can’t sign in until you reactivate them. Their records and commission stay.',
+    deactivation: 'Deactivate {{name}}',
+    deactivationDone: '{{name}} is deactivated',
+    reactivate: 'Reactivate',
+    reactivation: 'Reactivate {{name}} as {{role}}',
+    reactivationDone: '{{name}} can sign in again',
+  },
+  invitation: {
+    invite: 'Invite user',
+    emailHint: 'They can join with this address only.',
+    send: 'Send invitation',
+    description: 'Invite {{email}} as {{role}}',
+    sent: 'Invitation sent',
+    expires: '{{role}} · expires {{date, shortdate}}',
+    expired: '{{role}} · expired {{date, shortdate}}',
+    resend: 'Resend invitation',
+    resendHint: 'Sends a new code. The earlier one stops working.',
+    resendLabel: 'Resend invitation · {{email}}',
+    revoke: 'Revoke invitation',
+    revokeTitle: 'Revoke the invitation for {{email}}?',
+    revokeMessage: 'Their link and code stop working. You can invite them again later.',
+    revokeLabel: 'Revoke invitation · {{email}}',
+    revoked: 'Invitation revoked',
+  },
+  join: {
+    link: 'Join with an invitation',
+    subtitle: 'Join your company',
+    code: 'Invitation code',
+    codeHint: 'It’s in the email your Admin sent you.',
+    codeFormat: 'The code has 12 letters and digits.',
+    companySubtitle: 'Join {{companyName}}',
+    invitedBy: '{{inviterName}} invited you with the {{role}} role.',
+    submit: 'Join company',
+  },
+  forgotPassword: {
+    link: 'Forgot password?',
+    subtitle: 'We’ll email you a link to choose a new password',
+    submit: 'Send reset link',
+    sentTitle: 'Check your email',
+    sentMessage: 'If {{email}} has an account, a link is on its way. Look in your spam folder too.',
+    signInLink: 'Back to sign in',
+  },
+  account: {
+    title: 'Account',
+    profile: 'Profile',
+    name: 'Name',
+    nameLabel: 'Change your name to {{name}}',
+    nameSaved: 'Name saved',
+    security: 'Security',
+    appearance: 'Appearance',
+    theme: { system: 'Automatic', light: 'Light', dark: 'Dark' },
+    delete: 'Delete my account',
+    deleteHint: 'Your deals stay in the company’s books',
+    deleteTitle: 'Delete the account {{email}}?',
+    deleteMessage:
+      'Your sign-in is removed for good. {{companyName}} keeps its leads, deals and logs, with your name on them.',
+    deleted: 'Your account has been deleted',
+  },
+  password: {
+    change: 'Change password',
+    changeHint: 'Signs out your other devices',
+    notice: 'We’ll email you a code to confirm. Your other devices will be signed out.',
+    current: 'Current password',
+    new: 'New password',
+    unchanged: 'Choose a password that differs from your current one.',
+    changed: 'Password changed',
+  },
+  appLock: {
+    label: 'App lock',
+    description: 'Ask for your face or fingerprint when you open Tonnebook',
+    unavailable: 'Needs a phone with face or fingerprint unlock set up',
+    prompt: 'Unlock Tonnebook',
+    title: 'Tonnebook is locked',
+    unlock: 'Unlock',
+    usePassword: 'Sign in with my password',
+  },
+  companyData: {
+    title: 'Company data',
+    exportTitle: 'Export everything',
+    exportMessage:
+      'Every lead, customer, deal, payment, price and log in one ZIP file, with a JSON file for each kind of record. Photos and uploaded documents are not included.',
+    deleteTitle: 'Delete the company',
+    steps: {
+      now: {
+        title: 'At once',
+        message: 'Everyone is signed out and your public pages go offline.',
+      },
+      delay: {
+        title: 'For {{dayCount}} days',
+        message: 'Any Admin can cancel with the link we email them.',
+      },
+      end: {
+        title: 'After that',
+        message: 'All records, files and accounts are deleted for good.',
+      },
+    },
+    delete: 'Delete company',
+    confirmTitle: 'Delete {{companyName}}?',
+    confirmMessage:
+      'Everyone is signed out now. After {{dayCount}} days nothing can be recovered, so export your data first.',
+    confirmLabel: 'Company name',
+    confirmHint: 'Type “{{companyName}}” to confirm.',
+    nameMismatch: 'That isn’t your company’s name.',
+  },
+};
 
-export const teamErrors: Record<TeamErrorCode, string> = {};
+export const teamErrors: Record<TeamErrorCode, string> = {
+  'last-admin': 'Your company needs an active Admin. Make someone else an Admin first.',
+  'already-member': 'This person is already one of your users.',
+  'already-invited': 'This person is already invited. You can resend it from the list.',
+  'invitation-invalid':
+    'This invitation isn’t valid. It may be mistyped, used, revoked or replaced by a newer one.',
+  'invitation-expired': 'This invitation has expired. Ask your Admin to send it again.',
+  'invitation-email-mismatch': 'This invitation is for another email address.',
+  'member-of-other-company':
+    'This email already belongs to another company. Delete that account first, or ask for an invitation to another address.',
+  'account-deleted': 'This user has deleted their account. You can invite them again.',
+  'password-incorrect': 'That isn’t your current password.',
+  'export-too-large':
+    'Your records don’t fit in one download. Ask the operator of Tonnebook for a database export.',
+};

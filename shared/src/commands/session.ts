@@ -26,8 +26,15 @@ export interface SessionProfile {
   tenant: Tenant;
 }
 
+export const userNameSchema = buildRequiredTextSchema(80);
+/** A password to verify. Unlike a new one, it has no minimum length. */
+export const existingPasswordSchema = z
+  .string()
+  .min(1, 'validation.required')
+  .max(256, 'validation.tooLong');
+
 export const newTenantSchema = z.object({
-  userName: buildRequiredTextSchema(80),
+  userName: userNameSchema,
   companyName: buildRequiredTextSchema(120),
   baseCurrency: currencySchema,
   timeZone: timeZoneSchema,

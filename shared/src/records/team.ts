@@ -27,11 +27,16 @@ export interface Member extends RecordBase {
   isEmailVerified: boolean;
   /** Epoch seconds. A token whose `auth_time` is earlier is rejected. */
   sessionsValidAfter: number;
+  passwordChangedAt?: Instant;
+  /** Set when the user deletes their account, which also clears `active` and `email`. */
+  deletedAt?: Instant;
 }
 
 export interface Invitation extends RecordBase {
   email: string;
   role: Role;
+  /** The Admin who sent the current code. */
+  inviterId: string;
   status: 'Pending' | 'Accepted' | 'Revoked';
   expiresAt: Instant;
 }

@@ -1,0 +1,15 @@
+import { createContext } from 'react';
+import { useRequiredContext } from './useRequiredContext';
+
+export interface AppLockPreference {
+  /** `undefined` while storage is read. */
+  isEnabled: boolean | undefined;
+  /** Changes the preference if the device's owner confirms it. */
+  setEnabled(isEnabled: boolean): Promise<void>;
+}
+
+export const AppLockContext = createContext<AppLockPreference | null>(null);
+
+export function useAppLockPreference(): AppLockPreference {
+  return useRequiredContext(AppLockContext, 'AppLockContext');
+}

@@ -1,8 +1,10 @@
 import type { CurrencyCode, Decimal, IsoDate } from '../values';
 import type { RecordBase, Searchable } from './base';
+import type { Customer } from './crm';
 import type { QuoteLine } from './quotation';
 
-export type ContractStatus = 'Open' | 'InShipment' | 'Completed' | 'Cancelled';
+export const CONTRACT_STATUSES = ['Open', 'InShipment', 'Completed', 'Cancelled'] as const;
+export type ContractStatus = (typeof CONTRACT_STATUSES)[number];
 
 /** The statuses of contracts that count as deals won. */
 export const WON_CONTRACT_STATUSES: readonly ContractStatus[] = ['Open', 'InShipment', 'Completed'];
@@ -16,13 +18,22 @@ export interface ContractTerms {
   tolerancePercent: Decimal;
   advancePercent: Decimal;
   paymentDays: number;
+  /** Further clauses, printed on the contract. */
+  notes: string;
 }
+
+export type BuyerContact = Pick<
+  Customer,
+  'contactName' | 'email' | 'phone' | 'address' | 'country'
+>;
 
 export interface Contract extends RecordBase, Searchable {
   number: string;
   traderId: string;
   customerId: string;
   customerName: string;
+  /** Copied at creation, for a trader who can no longer read a reassigned customer. */
+  buyerContact: BuyerContact;
   quotationId: string | null;
   contractDate: IsoDate;
   currency: CurrencyCode;
@@ -38,4 +49,15 @@ export interface Contract extends RecordBase, Searchable {
   isFrozen: boolean;
   /** The sum over shipments that are Shipped or Delivered. */
   shippedTonnes: Decimal;
+  /** The tonnes of each line in shipments of any status, by line index. */
+  allocatedTonnes: Decimal[];
+  /** The `sequenceNumber` of the newest shipment, or 0. */
+  lastShipmentNumber: number;
+  proformaId: string | null;
+  /** The amount of the proforma. */
+  advanceAmount: Decimal;
+  /** The part of `advanceAmount` that no invoice has deducted and no credit note has returned. */
+  undeductedAdvance: Decimal;
+  /** The sum of `paid` over the contract's receivables. */
+  paid: Decimal;
 }

@@ -1,0 +1,153 @@
+import { subtractMoney, sumMoney } from '../money';
+import type { CreditNote, Payment, Receivable } from '../records/billing';
+import type { CurrencyCode, Decimal, IsoDate } from '../values';
+import { isPositiveDecimal, ZERO_AMOUNT } from './amounts';
+import { getReceivableStatus } from './receivables';
+
+// Entries of one date are listed in this order, so that a debt precedes what settles it.
+const ENTRY_KINDS = [
+  'Proforma',
+  'Invoice',
+  'Manual',
+  'Void',
+  'Payment',
+  'BankCharge',
+  'Claim',
+  'UnusedAdvance',
+] as const;
+
+interface Posting {
+  kind: (typeof ENTRY_KINDS)[number];
+  /** The id of the receivable, payment or credit note. */
+  recordId: string;
+  date: IsoDate;
+  /** The number of the receivable or credit note. */
+  number: string;
+  reference: string;
+  receivableId: string;
+  traderId: string;
+  currency: CurrencyCode;
+  /** Positive when it increases the customer's debt. */
+  amount: Decimal;
+}
+
+export interface LedgerEntry extends Posting {
+  /** Negative when the customer is in credit. */
+  runningBalance: Decimal;
+}
+
+export interface CustomerBalance {
+  currency: CurrencyCode;
+  /** The sum of the receivables' balances. */
+  outstanding: Decimal;
+  overdue: Decimal;
+  /** Customer credit that has not been applied. */
+  credit: Decimal;
+}
+
+export interface CurrencyLedger extends CustomerBalance {
+  /** Oldest first. */
+  entries: LedgerEntry[];
+}
+
+interface CustomerRecords {
+  receivables: readonly Receivable[];
+  payments: readonly Payment[];
+  creditNotes: readonly CreditNote[];
+}
+
+function negateAmount(amount: Decimal): Decimal {
+  return subtractMoney(ZERO_AMOUNT, amount);
+}
+
+function listReceivablePostings(receivable: Receivable): Posting[] {
+  const { id, kind, number, traderId, currency, amount, issueDate, voidDate } = receivable;
+  const reference = receivable.description || receivable.contractNumber;
+  const posting = {
+    recordId: id,
+    receivableId: id,
+    kind,
+    number,
+    traderId,
+    currency,
+    amount,
+    reference,
+    date: issueDate,
+  };
+  if (!voidDate) return [posting];
+  return [posting, { ...posting, kind: 'Void', date: voidDate, amount: negateAmount(amount) }];
+}
+
+function listPaymentPostings(payment: Payment): Posting[] {
+  const { id, receivableId, number, traderId, currency, date, reference, amount, bankCharge } =
+    payment;
+  const fields = { recordId: id, receivableId, number, traderId, currency, date, reference };
+  const posting: Posting = { ...fields, kind: 'Payment', amount: negateAmount(amount) };
+  if (!isPositiveDecimal(bankCharge)) return [posting];
+  return [posting, { ...fields, kind: 'BankCharge', amount: negateAmount(bankCharge) }];
+}
+
+function buildCreditNotePosting(note: CreditNote): Posting {
+  const { id, kind, receivableId, number, traderId, currency, date } = note;
+  const reference = note.reason || note.receivableNumber;
+  return {
+    recordId: id,
+    kind,
+    receivableId,
+    number,
+    traderId,
+    currency,
+    date,
+    reference,
+    amount: negateAmount(note.amount),
+  };
+}
+
+function comparePostings(first: Posting, second: Posting): number {
+  return (
+    first.date.localeCompare(second.date) ||
+    ENTRY_KINDS.indexOf(first.kind) - ENTRY_KINDS.indexOf(second.kind) ||
+    first.number.localeCompare(second.number)
+  );
+}
+
+/** Returns one balance per currency that `receivables` or `creditNotes` use, by currency code. */
+export function calculateCustomerBalances(
+  { receivables, creditNotes }: Omit<CustomerRecords, 'payments'>,
+  today: IsoDate,
+): CustomerBalance[] {
+  const currencies = new Set([...receivables, ...creditNotes].map((record) => record.currency));
+  return [...currencies].sort().map((currency) => {
+    const debts = receivables.filter((receivable) => receivable.currency === currency);
+    const overdueDebts = debts.filter(
+      (receivable) => getReceivableStatus(receivable, today) === 'Overdue',
+    );
+    const notes = creditNotes.filter((note) => note.currency === currency);
+    return {
+      currency,
+      outstanding: sumMoney(debts.map((receivable) => receivable.balance)),
+      overdue: sumMoney(overdueDebts.map((receivable) => receivable.balance)),
+      credit: sumMoney(notes.map((note) => note.unappliedAmount)),
+    };
+  });
+}
+
+/** Applying customer credit moves no money, so it has no entry. */
+export function buildCustomerLedgers(records: CustomerRecords, today: IsoDate): CurrencyLedger[] {
+  const postings = [
+    ...records.receivables.flatMap(listReceivablePostings),
+    ...records.payments.flatMap(listPaymentPostings),
+    ...records.creditNotes.map(buildCreditNotePosting),
+  ].sort(comparePostings);
+
+  return calculateCustomerBalances(records, today).map((balance) => {
+    let runningBalance = ZERO_AMOUNT;
+    const entries = postings
+      .filter((posting) => posting.currency === balance.currency)
+      .map((posting) => {
+        runningBalance = sumMoney([runningBalance, posting.amount]);
+        return { ...posting, runningBalance };
+      });
+    return { ...balance, entries };
+  });
+}

@@ -1,9 +1,9 @@
 import { buildEffectiveRatesQuery, pickDatedRate } from '@tonnebook/shared/exchangeRates';
-import type { DatedRate } from '@tonnebook/shared/records/price';
+import type { DatedRate, ExchangeRate } from '@tonnebook/shared/records/price';
 import type { CurrencyCode, IsoDate } from '@tonnebook/shared/values';
 import { useMemo } from 'react';
 import type { QueryState } from './data/queryState';
-import { useRecords } from './data/useRecords';
+import { useRecords, type RecordListState } from './data/useRecords';
 
 /**
  * The latest rate between two currencies on or before `date`, live, in the direction in which it
@@ -32,4 +32,19 @@ export function useExchangeRate(
     return rates && (rates[0] ? pickDatedRate(rates[0]) : null);
   }, [isEnabled, rates]);
   return { data, error, retry };
+}
+
+/** The rates of `pair`, or all rates if it is empty, latest first. Disabled, it reads the cache. */
+export function useExchangeRateTable(
+  pair: string,
+  options?: { isEnabled: boolean },
+): RecordListState<ExchangeRate> {
+  return useRecords(
+    {
+      collection: 'exchangeRates',
+      filters: [['pair', '==', pair || undefined]],
+      orderBy: [['date', 'desc']],
+    },
+    options,
+  );
 }

@@ -27,7 +27,7 @@ export async function findExchangeRate(
 }
 
 /** Compares two rates of the same pair and date. */
-export function isSameRate(firstRate: DatedRate, secondRate: DatedRate): boolean {
+function isSameRate(firstRate: DatedRate, secondRate: DatedRate): boolean {
   return (
     firstRate.fromCurrency === secondRate.fromCurrency &&
     new Big(firstRate.rate).eq(secondRate.rate)

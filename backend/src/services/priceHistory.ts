@@ -1,8 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 import { getDayStart, getMonth } from '@tonnebook/shared/dates';
-import { AppError } from '@tonnebook/shared/errors';
 import { roundMoney } from '@tonnebook/shared/money';
 import { applyPointChanges, type PointChange } from '@tonnebook/shared/prices/history';
+import { assertPriceDate } from '@tonnebook/shared/prices/priceForm';
 import type { PriceEntry, PricePoint } from '@tonnebook/shared/records/price';
 import { METALS, type Metal } from '@tonnebook/shared/reference/metals';
 import type { IsoDate, IsoMonth } from '@tonnebook/shared/values';
@@ -123,13 +123,7 @@ export async function applyPriceChanges(
   context: MemberContext,
   changes: readonly PriceChange[],
 ): Promise<number> {
-  const futureChange = changes.find(({ date, price }) => price !== null && date > context.today);
-  if (futureChange) {
-    throw new AppError(
-      'price-date-in-future',
-      `date must be on or before ${context.today}, received ${futureChange.date}`,
-    );
-  }
+  for (const { date } of changes) assertPriceDate(date, context.today);
   const changeCounts = await Promise.all(
     METALS.map((metal) => {
       const metalChanges = changes

@@ -1,27 +1,23 @@
 import * as z from 'zod';
 import { datedRateSchema } from '../exchangeRates';
-import { dateSchema, idSchema, positiveAmountSchema } from '../fieldSchemas';
+import { dateSchema, idSchema } from '../fieldSchemas';
+import { dailyPricesSchema } from '../prices/priceForm';
 import { METALS } from '../reference/metals';
 import { ADMIN_ROLES } from '../roles';
 import { declareResult, defineCommand } from './definition';
 
 export type PricesErrorCode = 'price-date-in-future' | 'no-price-entered';
 
-const metalSchema = z.enum(METALS);
-
 export const pricesCommands = {
   /** Sets the USD per tonne prices of `date`, replacing any that the same metals already have. */
   savePrices: defineCommand({
     access: ADMIN_ROLES,
-    input: z.object({
-      date: dateSchema,
-      prices: z.partialRecord(metalSchema, positiveAmountSchema),
-    }),
+    input: dailyPricesSchema,
     result: declareResult<null>(),
   }),
   deletePrice: defineCommand({
     access: ADMIN_ROLES,
-    input: z.object({ metal: metalSchema, date: dateSchema }),
+    input: z.object({ metal: z.enum(METALS), date: dateSchema }),
     result: declareResult<null>(),
   }),
   /** Replaces the rate that the two currencies have on that date, in either direction. */

@@ -1,8 +1,10 @@
 import type { Instant } from '@tonnebook/shared/values';
 import * as logger from 'firebase-functions/logger';
 import { checkPushReceipts } from './checkPushReceipts';
+import { deleteDueCompanies } from './deleteDueCompanies';
 import { deliverPendingPushes } from './deliverPendingPushes';
 import { expireQuotations } from './expireQuotations';
+import { markOverdueReceivables } from './markOverdueReceivables';
 import { removeUnusedMedia } from './removeUnusedMedia';
 import { retryEmails } from './retryEmails';
 import { sendTaskReminders } from './sendTaskReminders';
@@ -15,8 +17,10 @@ type Job = (now: Instant) => Promise<void>;
 
 const JOBS: Record<string, Job> = {
   checkPushReceipts,
+  deleteDueCompanies,
   deliverPendingPushes,
   expireQuotations,
+  markOverdueReceivables,
   removeUnusedMedia,
   retryEmails,
   sendTaskReminders,

@@ -9,6 +9,7 @@ import { useTheme } from '../../contexts/ThemeContext';
 import { useDeviceCleanup } from '../../hooks/useDeviceCleanup';
 import { useStackOptions } from '../../hooks/useStackOptions';
 import { SessionController } from '../../services/session/SessionController';
+import AppLockGate from '../account/AppLockGate';
 
 export default function RootNavigator(): ReactElement | null {
   const services = useServices();
@@ -27,14 +28,16 @@ export default function RootNavigator(): ReactElement | null {
   return (
     <SessionControllerContext value={controller}>
       <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
-      <Stack screenOptions={stackOptions}>
-        <Stack.Protected guard={session !== null}>
-          <Stack.Screen name="(app)" />
-        </Stack.Protected>
-        <Stack.Protected guard={session === null}>
-          <Stack.Screen name="(auth)" />
-        </Stack.Protected>
-      </Stack>
+      <AppLockGate>
+        <Stack screenOptions={stackOptions}>
+          <Stack.Protected guard={session !== null}>
+            <Stack.Screen name="(app)" />
+          </Stack.Protected>
+          <Stack.Protected guard={session === null}>
+            <Stack.Screen name="(auth)" />
+          </Stack.Protected>
+        </Stack>
+      </AppLockGate>
     </SessionControllerContext>
   );
 }

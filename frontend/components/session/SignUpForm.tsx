@@ -6,8 +6,8 @@ import { useSessionController } from '../../contexts/SessionContext';
 import { useAppForm } from '../../hooks/forms/useAppForm';
 import { getDeviceCurrency, getDeviceTimeZone } from '../../services/deviceLocale';
 import { signUpCompany, signUpSchema, type PendingSignUp } from '../../services/session/accounts';
+import NewPasswordField from '../account/NewPasswordField';
 import FieldRow from '../form/FieldRow';
-import PasswordField from '../form/PasswordField';
 import { CURRENCY_OPTIONS, listTimeZoneOptions } from '../form/referenceOptions';
 import SelectField from '../form/SelectField';
 import SubmitSection from '../form/SubmitSection';
@@ -46,12 +46,20 @@ export default function SignUpForm({ resumedValues }: Props): ReactElement {
     <AuthScreen
       subtitle={t('session.signUp.subtitle')}
       links={
-        <Button
-          label={t('session.signUp.signInLink')}
-          variant="text"
-          isCompact
-          onPress={() => router.dismissTo('/sign-in')}
-        />
+        <>
+          <Button
+            label={t('session.signUp.signInLink')}
+            variant="text"
+            isCompact
+            onPress={() => router.dismissTo('/sign-in')}
+          />
+          <Button
+            label={t('team.join.link')}
+            variant="text"
+            isCompact
+            onPress={() => router.push('/join')}
+          />
+        </>
       }
     >
       {resumedValues && <Notice tone="info" message={t('session.signUp.resumeNotice')} />}
@@ -93,15 +101,7 @@ export default function SignUpForm({ resumedValues }: Props): ReactElement {
         kind="email"
         autoComplete="email"
       />
-      <PasswordField
-        control={control}
-        name="password"
-        label={t('common.password')}
-        hint={t('common.passwordHint')}
-        autoComplete="new-password"
-        returnKeyType="go"
-        onSubmitEditing={form.submit}
-      />
+      <NewPasswordField form={form} name="password" label={t('common.password')} />
       <SubmitSection form={form} submitLabel={t('session.signUp.submit')} />
     </AuthScreen>
   );

@@ -1,3 +1,4 @@
+/** Colours are `#RRGGBB`. */
 const MIN_TEXT_CONTRAST = 4.5;
 const LUMINANCE_WEIGHTS = [0.2126, 0.7152, 0.0722];
 
@@ -5,7 +6,7 @@ export function isHexColor(text: string): boolean {
   return /^#[0-9a-f]{6}$/i.test(text);
 }
 
-/** The WCAG relative luminance of `#RRGGBB`. */
+/** The WCAG relative luminance, from 0 for black to 1 for white. */
 function calculateLuminance(color: string): number {
   return LUMINANCE_WEIGHTS.reduce((total, weight, index) => {
     const channel = parseInt(color.slice(1 + index * 2, 3 + index * 2), 16) / 255;
@@ -14,7 +15,8 @@ function calculateLuminance(color: string): number {
   }, 0);
 }
 
-/** True when `color` on white, and so white on `color`, reaches the WCAG AA text contrast. */
-export function isReadableOnWhite(color: string): boolean {
-  return 1.05 / (calculateLuminance(color) + 0.05) >= MIN_TEXT_CONTRAST;
+/** True when either colour, as text on the other, reaches the WCAG AA contrast ratio. */
+export function hasTextContrast(firstColor: string, secondColor: string): boolean {
+  const luminances = [firstColor, secondColor].map((color) => calculateLuminance(color) + 0.05);
+  return Math.max(...luminances) / Math.min(...luminances) >= MIN_TEXT_CONTRAST;
 }

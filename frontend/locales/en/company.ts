@@ -9,7 +9,6 @@ export const company = {
     label: 'Letterhead preview',
     documentTitle: 'Quotation',
     hint: 'Buyers see this on your PDFs, emails and public pages.',
-    taxId: 'Tax ID {{taxId}}',
   },
   sections: {
     look: 'Logo and colour',
@@ -24,6 +23,7 @@ export const company = {
     taxId: 'Tax ID',
     documentFooter: 'Document footer',
     documentFooterHint: 'A line at the foot of every page, such as your phone and website.',
+    suggestedColors: 'Suggested colours',
     accentColor: 'Accent colour',
     accentColorHint: 'Choose one above, or type your brand’s colour code.',
     baseCurrencyHint: 'Reports and commission use it. It locks at your first contract.',
@@ -55,7 +55,6 @@ export const company = {
     codeNotice: 'Buyers pay to this account, so we confirm each change with a code.',
     save: 'Save bank details',
     saved: 'Bank details saved',
-    otpDescription: '{{bankName}} · {{accountNumber}}',
     remove: 'Remove bank details',
     removed: 'Bank details removed',
   },

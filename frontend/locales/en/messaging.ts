@@ -14,7 +14,7 @@ export const messaging = {
     title: 'Email log',
     detailTitle: 'Email',
     sender: 'From',
-    createdAt: 'Written',
+    recipient: 'To {{email}}',
     sentAt: 'Sent',
     attemptCount: 'Attempts',
     secretBody: 'This email held a one-time code or a private link, so its text isn’t kept.',

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { isHexColor, isReadableOnWhite } from '../colors';
+import { hasTextContrast, isHexColor } from '../colors';
 import {
   buildOptionalTextSchema,
   buildRequiredTextSchema,
@@ -22,6 +22,8 @@ export type CompanyErrorCode =
 
 export const MAX_SIGNED_URL_COUNT = 50;
 
+const PAPER_COLOR = '#FFFFFF';
+
 const mediaUrlSchema = z.string().max(500);
 
 export const companySettingsSchema = z.object({
@@ -35,7 +37,7 @@ export const companySettingsSchema = z.object({
     .trim()
     .toUpperCase()
     .refine(isHexColor, { error: 'company.validation.colorFormat', abort: true })
-    .refine(isReadableOnWhite, 'company.validation.colorTooLight'),
+    .refine((color) => hasTextContrast(color, PAPER_COLOR), 'company.validation.colorTooLight'),
   legalName: buildOptionalTextSchema(160),
   address: buildOptionalTextSchema(300),
   taxId: buildOptionalTextSchema(60),

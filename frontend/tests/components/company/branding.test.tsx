@@ -1,0 +1,57 @@
+import { act, fireEvent, screen, within } from 'expo-router/testing-library';
+import { advanceTime, renderApp } from '../../support/renderApp';
+
+const PNG_BASE64 = 'iVBORw0KGgoA';
+
+jest.mock('../../../services/media/pickImages', () => ({
+  pickImages: async () => ['data:image/png;base64,iVBORw0KGgoA'],
+}));
+
+async function pressButton(name: string | RegExp) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await advanceTime();
+}
+
+it('shows unsaved text in the letterhead preview', async () => {
+  await renderApp('/branding');
+
+  fireEvent.changeText(screen.getByLabelText('Legal name'), 'Gulf Metals Trading FZE');
+  await advanceTime();
+
+  expect(
+    within(screen.getByLabelText('Letterhead preview')).getByText('Gulf Metals Trading FZE'),
+  ).toBeOnTheScreen();
+});
+
+it('uploads a logo that was saved offline once the phone reconnects', async () => {
+  const updateCompanySettings = jest.fn();
+  const services = await renderApp('/branding', {
+    commands: { updateCompanySettings },
+    isConnected: false,
+  });
+  await pressButton('Add logo');
+  await pressButton('Save branding');
+  expect(updateCompanySettings).not.toHaveBeenCalled();
+
+  await act(async () => services.network.setConnected(true));
+  await advanceTime();
+
+  const [{ changes, previousValues }] = updateCompanySettings.mock.calls[0];
+  expect(await services.media.read(changes.logoUrl)).toEqual({
+    mimeType: 'image/png',
+    base64: PNG_BASE64,
+  });
+  expect(previousValues).toEqual({ logoUrl: null });
+});
+
+it('disables a locked base currency', async () => {
+  await renderApp('/branding', { tenant: { isBaseCurrencyLocked: true } });
+
+  expect(screen.getByRole('button', { name: /^Base currency/ })).toBeDisabled();
+});
+
+it('is closed to a Manager', async () => {
+  await renderApp('/branding', { member: { role: 'Manager' } });
+
+  expect(screen.getByText('You don’t have access')).toBeOnTheScreen();
+});

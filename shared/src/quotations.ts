@@ -7,7 +7,7 @@ import {
   idSchema,
   percentSchema,
 } from './fieldSchemas';
-import { lineInputsSchema } from './lineInput';
+import { convertToLineInput, lineInputsSchema } from './lineInput';
 import type { Quotation, QuotationStatus } from './records/quotation';
 import { isIncoterm } from './reference/incoterms';
 import type { Instant, IsoDate } from './values';
@@ -35,6 +35,22 @@ export const quotationInputSchema = z.object({
 
 export type QuotationInput = z.infer<typeof quotationInputSchema>;
 
+/** Returns the input that `quotation` was made from, for editing or duplicating it. */
+export function convertToQuotationInput(quotation: Quotation): QuotationInput {
+  const { currency, incoterm, port, validUntil, advancePercent, notes } = quotation;
+  return {
+    buyerId: getBuyerLink(quotation).id,
+    currency,
+    lines: quotation.lines.map(convertToLineInput),
+    incoterm,
+    port,
+    validUntil,
+    advancePercent,
+    paymentDays: String(quotation.paymentDays),
+    notes,
+  };
+}
+
 export function getBuyerLink({ leadId, customerId }: Quotation): {
   collection: 'leads' | 'customers';
   id: string;
@@ -50,6 +66,11 @@ export function getQuotationStatus(
   today: IsoDate,
 ): QuotationStatus {
   return status !== 'Accepted' && validUntil < today ? 'Expired' : status;
+}
+
+/** False for a Draft, and for a quotation that expired as a Draft: no buyer has received those. */
+export function isIssued({ sentAt, acceptedAt }: Quotation): boolean {
+  return sentAt !== null || acceptedAt !== null;
 }
 
 /** A quotation is valid through the whole of `validUntil` in `timeZone`. */

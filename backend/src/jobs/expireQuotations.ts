@@ -4,12 +4,11 @@ import { getExpiryInstant, getQuotationStatus } from '@tonnebook/shared/quotatio
 import { SYSTEM_ACTOR_ID } from '@tonnebook/shared/records/base';
 import type { Quotation } from '@tonnebook/shared/records/quotation';
 import type { Instant, IsoDate } from '@tonnebook/shared/values';
-import * as logger from 'firebase-functions/logger';
-import { firestore } from '../services/firebase';
 import { createNotification } from '../services/notifications/createNotification';
 import { runRecordTransaction, type RecordTransaction } from '../services/recordTransaction';
+import { buildDueQuery, processDocuments } from './dueDocuments';
 
-const BATCH_SIZE = 200;
+const PAGE_SIZE = 20;
 const DUE_FIELDS = ['expiresAt', 'expiryNoticeAt'] as const;
 
 function notifyOfExpiry(
@@ -53,19 +52,11 @@ async function checkQuotation(transaction: RecordTransaction, quotationId: strin
 /** Stores the Expired status, and notifies the trader of a Sent quotation once, the day before. */
 export async function expireQuotations(now: Instant): Promise<void> {
   for (const dueField of DUE_FIELDS) {
-    const { docs } = await firestore
-      .collectionGroup('quotations')
-      .where(dueField, '<=', new Date(now))
-      .select('tenantId')
-      .limit(BATCH_SIZE)
-      .get();
-    for (const document of docs) {
-      const context = { tenantId: document.get('tenantId'), actorId: SYSTEM_ACTOR_ID, now };
-      await runRecordTransaction(context, (transaction) =>
-        checkQuotation(transaction, document.id),
-      ).catch((error: unknown) =>
-        logger.error(`The expiry check of ${document.ref.path} failed`, error),
-      );
-    }
+    const query = buildDueQuery('quotations', dueField, now);
+    await processDocuments<Quotation>(query, PAGE_SIZE, ({ id, tenantId }) =>
+      runRecordTransaction({ tenantId, actorId: SYSTEM_ACTOR_ID, now }, (transaction) =>
+        checkQuotation(transaction, id),
+      ),
+    );
   }
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useGrades } from '../../hooks/useGrades';
 import { useRecentChoices } from '../../hooks/useRecentChoices';
+import { useGradeOptions } from '../grades/useGradeOptions';
 import PickerSheet from '../ui/PickerSheet';
 
 type Props = { selectedGrade?: string; onSelect(grade: string): void; onClose(): void };
@@ -13,14 +13,11 @@ export default function GradePickerSheet({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const { recentValues, rememberValue } = useRecentChoices('grade');
+  const options = useGradeOptions();
   return (
     <PickerSheet
       title={t('trade.grade')}
-      options={useGrades().map(({ code, description }) => ({
-        value: code,
-        label: code,
-        description,
-      }))}
+      options={options}
       selectedValues={selectedGrade ? [selectedGrade] : []}
       recentValues={recentValues}
       allowsCustomValue

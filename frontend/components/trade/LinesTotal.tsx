@@ -21,7 +21,7 @@ export default function LinesTotal<Values extends LineFormValues>({
         {t('trade.totalWithTonnes', { tonnes: sumLineTonnes(lines) })}
       </AppText>
       <AppText variant="heading" isNumeric>
-        {formatMoney(sumLineTotals(lines), currency)}
+        {formatMoney(sumLineTotals(lines), market.currency)}
       </AppText>
     </>
   );

@@ -1,9 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { CommandResult, ParsedInput } from '@tonnebook/shared/commands/index';
 import { convertToLineInput } from '@tonnebook/shared/lineInput';
+import { priceLines } from '@tonnebook/shared/pricing';
 import { getBuyerLink, getQuotationStatus } from '@tonnebook/shared/quotations';
 import type { MemberContext } from '../../services/context';
-import { priceLinesAtMarket } from '../../services/linePricing';
+import { loadMarketData } from '../../services/marketData';
 import { runOperation } from '../../services/operations';
 import { buildBuyerFields } from '../../services/quotations/quotationFields';
 
@@ -21,7 +22,7 @@ export function repriceQuotation(
     const lines = quotation.lines.map(convertToLineInput);
     const patch = {
       ...buildBuyerFields(await transaction.getRecord(collection, id), quotation.number),
-      ...(await priceLinesAtMarket(transaction, { lines, currency }, today)),
+      ...priceLines(lines, await loadMarketData(transaction, currency, today)),
       issueDate: today,
     };
     if (isDeepStrictEqual({ ...quotation, ...patch }, quotation)) return { version, previousTotal };

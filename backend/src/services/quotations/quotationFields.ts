@@ -1,11 +1,12 @@
 import { buildDocumentSearchTokens } from '@tonnebook/shared/documentSearch';
 import { AppError } from '@tonnebook/shared/errors';
 import type { Viewer } from '@tonnebook/shared/permissions';
+import { priceLines } from '@tonnebook/shared/pricing';
 import { getExpiryInstant, type QuotationInput } from '@tonnebook/shared/quotations';
 import type { Customer, Lead } from '@tonnebook/shared/records/crm';
 import type { Quotation } from '@tonnebook/shared/records/quotation';
 import type { MemberContext } from '../context';
-import { priceLinesAtMarket } from '../linePricing';
+import { loadMarketData } from '../marketData';
 import type { RecordReader } from '../recordReader';
 
 type BuyerFields = Pick<
@@ -52,7 +53,7 @@ export async function buildTermFields(
   }
   return {
     ...terms,
-    ...(await priceLinesAtMarket(records, terms, today)),
+    ...priceLines(terms.lines, await loadMarketData(records, terms.currency, today)),
     paymentDays: Number(terms.paymentDays),
     issueDate: today,
     expiresAt: getExpiryInstant(terms.validUntil, tenant.timeZone),

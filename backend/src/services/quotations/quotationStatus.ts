@@ -1,6 +1,6 @@
 import { buildLeadPatch, isClosedStatus } from '@tonnebook/shared/crm/leads';
 import { AppError } from '@tonnebook/shared/errors';
-import { getQuotationStatus } from '@tonnebook/shared/quotations';
+import { getQuotationStatus, isIssued } from '@tonnebook/shared/quotations';
 import type { Quotation } from '@tonnebook/shared/records/quotation';
 import type { IsoDate } from '@tonnebook/shared/values';
 import type { RecordTransaction } from '../recordTransaction';
@@ -15,9 +15,9 @@ export function assertNotExpired(quotation: Quotation, today: IsoDate): void {
   }
 }
 
-/** Also passes a Draft that has expired, which no buyer has received. */
-export function assertNotIssued({ number, status, sentAt, acceptedAt }: Quotation): void {
-  if (sentAt !== null || acceptedAt !== null) {
+export function assertNotIssued(quotation: Quotation): void {
+  const { number, status } = quotation;
+  if (isIssued(quotation)) {
     throw new AppError('quotation-not-draft', `Quotation ${number} has status ${status}`, {
       number,
     });

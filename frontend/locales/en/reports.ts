@@ -9,6 +9,7 @@ export const reports = {
   weights,
   export: 'Export',
   month: 'Month',
+  trader: 'Trader',
   previousMonth: 'Previous month',
   nextMonth: 'Next month',
   createdOn: 'Created {{today, date}}',

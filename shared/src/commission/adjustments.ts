@@ -17,17 +17,13 @@ interface AdjustmentInput {
   /** Every shipment whose commission may differ from its locked amounts. */
   shipments: readonly Shipment[];
   policies: readonly CommissionPolicy[];
-  /** The locked lines of `shipments`. Lines of any other shipment mean that it was deleted. */
+  /** The lines of `shipments` in every locked month. */
   lockedLines: readonly CommissionLineFields[];
 }
 
-interface ShipmentState {
-  traderId: string;
-  calculation: CommissionCalculation;
-}
-
 /** A shipment as of its latest credited line or adjustment, with the sum of all of them. */
-interface LockedState extends ShipmentState {
+interface LockedState {
+  calculation: CommissionCalculation;
   month: IsoMonth;
   amountBase: Decimal;
 }
@@ -39,10 +35,10 @@ function isDeliveredBy({ deliveredAt }: CommissionCalculation, month: IsoMonth):
 function buildLockedStates(lockedLines: readonly CommissionLineFields[]): Map<string, LockedState> {
   const states = new Map<string, LockedState>();
   const lines = [...lockedLines].sort((first, second) => first.month.localeCompare(second.month));
-  for (const { shipmentId, traderId, month, status, calculation, amountBase } of lines) {
+  for (const { shipmentId, month, status, calculation, amountBase } of lines) {
     if (!shipmentId || !calculation || status === 'CarriedForward') continue;
     const total = sumMoney([states.get(shipmentId)?.amountBase ?? '0', amountBase]);
-    states.set(shipmentId, { traderId, month, calculation, amountBase: total });
+    states.set(shipmentId, { month, calculation, amountBase: total });
   }
   return states;
 }
@@ -76,16 +72,9 @@ export function buildAdjustmentLines({
 }: AdjustmentInput): CommissionLineFields[] {
   const lastLockedMonth = addMonths(month, -1);
   const lockedStates = buildLockedStates(lockedLines);
-  const currentStates = new Map<string, ShipmentState>();
-  // A deleted shipment keeps this undelivered state, which reverses its locked amounts.
-  for (const [shipmentId, { traderId, calculation }] of lockedStates)
-    currentStates.set(shipmentId, { traderId, calculation: { ...calculation, deliveredAt: null } });
-  for (const shipment of shipments) {
+  return shipments.flatMap((shipment) => {
+    const { id: shipmentId, traderId } = shipment;
     const calculation = buildCalculation(shipment, policies);
-    currentStates.set(shipment.id, { traderId: shipment.traderId, calculation });
-  }
-
-  return [...currentStates].flatMap(([shipmentId, { traderId, calculation }]) => {
     const locked = lockedStates.get(shipmentId);
     const lockedAmountBase = locked?.amountBase ?? '0.00';
     const earnedAmount = isDeliveredBy(calculation, lastLockedMonth) ? calculation.commission : '0';

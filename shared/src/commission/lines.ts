@@ -8,7 +8,7 @@ import type {
 } from '../records/commission';
 import type { Shipment } from '../records/shipment';
 import type { Decimal, IsoMonth } from '../values';
-import { buildCalculation } from './calculation';
+import { buildCalculation, findEffectivePolicy, selectTraderPolicies } from './calculation';
 
 interface MonthInput {
   month: IsoMonth;
@@ -23,6 +23,16 @@ interface MonthInput {
 
 export function hasNoRate(line: CommissionLineFields): boolean {
   return line.calculation?.policy === null;
+}
+
+/** False for a line that was locked without a rate and that a later policy has since covered. */
+export function needsPolicy(
+  line: CommissionLineFields,
+  policies: readonly CommissionPolicy[],
+): boolean {
+  const { traderId, calculation } = line;
+  if (!calculation || calculation.policy) return false;
+  return !findEffectivePolicy(selectTraderPolicies(policies, traderId), calculation.contractDate);
 }
 
 export function isPayable(line: CommissionLineFields): boolean {

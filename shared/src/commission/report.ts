@@ -4,9 +4,10 @@ import type {
   CommissionLineFields,
   CommissionLineStatus,
   CommissionPayout,
+  CommissionPolicy,
 } from '../records/commission';
 import type { Decimal, IsoDate, IsoMonth } from '../values';
-import { hasNoRate, isPayable, sumLines } from './lines';
+import { hasNoRate, isPayable, needsPolicy, sumLines } from './lines';
 import type { MonthState } from './months';
 
 export interface CommissionTotals {
@@ -25,14 +26,15 @@ export interface TraderCommission extends CommissionTotals {
   traderName: string;
   /** The distinct rates of the trader's lines, ascending. */
   ratePercents: Decimal[];
-  /** The earliest contract date among the lines without a rate. */
-  firstNoRateDate: IsoDate | null;
+  /** The earliest contract date among the lines that still need a policy. */
+  missingPolicyDate: IsoDate | null;
   payout: Pick<CommissionPayout, 'amountBase' | 'date' | 'reference'> | null;
 }
 
 export interface ReportLine extends CommissionLineFields {
   id: string;
   traderName: string;
+  needsPolicy: boolean;
   /** The shipment's invoice as it is now, in a locked month too. */
   invoice: Pick<Receivable, 'number' | 'status'> | null;
 }
@@ -57,21 +59,40 @@ export const LINE_STATUSES: readonly CommissionLineStatus[] = [
   'CarriedForward',
 ];
 
+export const LINE_FILTERS = ['all', 'credited', 'adjustments', 'carried', 'noRate'] as const;
+export type LineFilter = (typeof LINE_FILTERS)[number];
+
+const LINE_PREDICATES: Record<LineFilter, (line: CommissionLineFields) => boolean> = {
+  all: () => true,
+  credited: (line) => line.status === 'Credited' && !hasNoRate(line),
+  adjustments: (line) => line.status === 'Adjustment',
+  carried: (line) => line.status === 'CarriedForward' && !hasNoRate(line),
+  noRate: hasNoRate,
+};
+
 export function getLineId({ month, status, shipmentId, traderId }: CommissionLineFields): string {
   return `${month}_${status}_${shipmentId ?? traderId}`;
 }
 
+export function selectLines<Line extends CommissionLineFields>(
+  lines: readonly Line[],
+  filter: LineFilter,
+): Line[] {
+  return lines.filter(LINE_PREDICATES[filter]);
+}
+
 export function calculateTotals(lines: readonly CommissionLineFields[]): CommissionTotals {
-  const selectLines = (status: CommissionLineStatus): CommissionLineFields[] =>
-    lines.filter((line) => line.status === status);
-  const amountEntries = LINE_STATUSES.map((status) => [status, sumLines(selectLines(status))]);
+  const amountEntries = LINE_STATUSES.map((status) => [
+    status,
+    sumLines(lines.filter((line) => line.status === status)),
+  ]);
   return {
     amounts: Object.fromEntries(amountEntries),
     payable: sumLines(lines.filter(isPayable)),
-    creditedCount: selectLines('Credited').filter((line) => !hasNoRate(line)).length,
-    carriedCount: selectLines('CarriedForward').filter((line) => !hasNoRate(line)).length,
-    adjustmentCount: selectLines('Adjustment').length,
-    noRateCount: lines.filter(hasNoRate).length,
+    creditedCount: selectLines(lines, 'credited').length,
+    carriedCount: selectLines(lines, 'carried').length,
+    adjustmentCount: selectLines(lines, 'adjustments').length,
+    noRateCount: selectLines(lines, 'noRate').length,
   };
 }
 
@@ -79,9 +100,14 @@ export function hasPayableAmount({ payable }: CommissionTotals): boolean {
   return new Big(payable).gt(0);
 }
 
+export function isAwaitingPayout(trader: TraderCommission, state: MonthState): boolean {
+  return state === 'Locked' && trader.payout === null && hasPayableAmount(trader);
+}
+
 /** Returns a row for each trader with a line, by payable amount descending. */
 export function summarizeTraders(
   lines: readonly CommissionLineFields[],
+  policies: readonly CommissionPolicy[],
   payouts: readonly CommissionPayout[],
   getTraderName: (traderId: string) => string,
 ): TraderCommission[] {
@@ -91,16 +117,16 @@ export function summarizeTraders(
     const rates = calculations.flatMap(({ policy }) =>
       policy ? new Big(policy.ratePercent).toFixed() : [],
     );
-    const noRateDates = calculations.flatMap(({ policy, contractDate }) =>
-      policy ? [] : contractDate,
-    );
+    const uncoveredDates = traderLines
+      .filter((line) => needsPolicy(line, policies))
+      .flatMap((line) => line.calculation?.contractDate ?? []);
     const payout = payouts.find((candidate) => candidate.traderId === traderId);
     return {
       ...calculateTotals(traderLines),
       traderId,
       traderName: getTraderName(traderId),
       ratePercents: [...new Set(rates)].sort((first, second) => new Big(first).cmp(second)),
-      firstNoRateDate: noRateDates.sort()[0] ?? null,
+      missingPolicyDate: uncoveredDates.sort()[0] ?? null,
       payout: payout
         ? { amountBase: payout.amountBase, date: payout.date, reference: payout.reference }
         : null,

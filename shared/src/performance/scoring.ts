@@ -44,6 +44,16 @@ export function roundToTenth(value: number): number {
   return new Big(value).prec(14).round(1, Big.roundHalfUp).toNumber();
 }
 
+/** Returns what each component contributes to the score. */
+export function calculatePoints(
+  componentScores: ComponentValues,
+  weights: ComponentValues,
+): ComponentValues {
+  return mapComponents(
+    (component) => (weights[component] * componentScores[component]) / TOTAL_WEIGHT,
+  );
+}
+
 /** Ranks every active Trader, and any other member who has something to measure in `records`. */
 export function rankTraders(
   members: readonly Member[],
@@ -66,15 +76,12 @@ export function rankTraders(
         ? 0
         : (MAX_SCORE * (rawValues[component] ?? 0)) / topValues[component],
     );
-    const weightedValues = mapComponents(
-      (component) => weights[component] * scaledValues[component],
-    );
     return {
       traderId: member.id,
       traderName: member.name,
       figures,
       componentScores: mapComponents((component) => roundToTenth(scaledValues[component])),
-      score: roundToTenth(sumComponents(weightedValues) / TOTAL_WEIGHT),
+      score: roundToTenth(sumComponents(calculatePoints(scaledValues, weights))),
     };
   });
 

@@ -1,5 +1,6 @@
 import type { ParsedInput } from '@tonnebook/shared/commands/index';
-import { assertPolicyDateAvailable, recordPolicyChange } from '../../services/commission/policies';
+import { assertPolicyDateAvailable } from '@tonnebook/shared/commission/calculation';
+import { listPolicies, recordPolicyChange } from '../../services/commission/policies';
 import type { MemberContext } from '../../services/context';
 import { runOperation } from '../../services/operations';
 
@@ -10,7 +11,8 @@ export function createCommissionPolicy(
   return runOperation(context, async (transaction) => {
     // A deactivated member's contracts still earn commission, so any member is accepted.
     await transaction.getRecord('members', fields.traderId);
-    await assertPolicyDateAvailable(transaction, fields);
+    const traderPolicies = await listPolicies(transaction, fields.traderId);
+    assertPolicyDateAvailable(traderPolicies, { id: policyId, ...fields });
     transaction.createRecord('commissionPolicies', fields, policyId);
     recordPolicyChange(transaction, fields);
     return null;

@@ -1,6 +1,5 @@
 import type { ParsedInput } from '@tonnebook/shared/commands/index';
 import type { EncodedFile } from '@tonnebook/shared/files';
-import { getCommissionFileName } from '@tonnebook/shared/reportFileNames';
 import { listCommissionReports } from '../../services/commission/reports';
 import { buildLineSheet, buildTraderSheet } from '../../services/commission/sheets';
 import type { MemberContext } from '../../services/context';
@@ -13,7 +12,8 @@ export async function exportCommission(
 ): Promise<EncodedFile> {
   const { baseCurrency } = context.tenant;
   const reports = await listCommissionReports(context, range);
-  const baseName = getCommissionFileName(range);
+  const { firstMonth, lastMonth } = range;
+  const baseName = `Commission-${firstMonth}${firstMonth === lastMonth ? '' : `-to-${lastMonth}`}`;
   const lineSheet = buildLineSheet(reports, baseCurrency);
   return format === 'csv'
     ? writeCsvFile(baseName, lineSheet)

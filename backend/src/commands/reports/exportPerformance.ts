@@ -1,6 +1,5 @@
 import type { ParsedInput } from '@tonnebook/shared/commands/index';
 import type { EncodedFile } from '@tonnebook/shared/files';
-import { getPerformanceFileName } from '@tonnebook/shared/reportFileNames';
 import type { MemberContext } from '../../services/context';
 import { getPerformanceReport } from '../../services/performance/report';
 import { buildPerformanceSheets } from '../../services/performance/sheets';
@@ -12,5 +11,5 @@ export async function exportPerformance(
 ): Promise<EncodedFile> {
   const report = await getPerformanceReport(context, input);
   const sheets = buildPerformanceSheets(report, context.tenant.baseCurrency);
-  return writeXlsxFile(getPerformanceFileName(input.month), sheets);
+  return writeXlsxFile(`Performance-${input.month}`, sheets);
 }

@@ -1,5 +1,6 @@
 import type { ParsedInput } from '@tonnebook/shared/commands/index';
-import { assertPolicyDateAvailable, recordPolicyChange } from '../../services/commission/policies';
+import { assertPolicyDateAvailable } from '@tonnebook/shared/commission/calculation';
+import { listPolicies, recordPolicyChange } from '../../services/commission/policies';
 import type { MemberContext } from '../../services/context';
 import { runOperation } from '../../services/operations';
 import { assertCurrentVersion } from '../../services/recordMetadata';
@@ -12,13 +13,11 @@ export function updateCommissionPolicy(
   return runOperation(context, async (transaction) => {
     const policy = await transaction.getAccessibleRecord(member, 'commissionPolicies', policyId);
     assertCurrentVersion(policy, version);
-    if (terms.effectiveFrom !== policy.effectiveFrom) {
-      const redatedPolicy = { ...policy, ...terms };
-      await assertPolicyDateAvailable(transaction, redatedPolicy);
-      recordPolicyChange(transaction, redatedPolicy);
-    }
+    const editedPolicy = { ...policy, ...terms };
+    assertPolicyDateAvailable(await listPolicies(transaction, policy.traderId), editedPolicy);
     transaction.updateRecord('commissionPolicies', policyId, terms);
     recordPolicyChange(transaction, policy);
+    recordPolicyChange(transaction, editedPolicy);
     return null;
   });
 }

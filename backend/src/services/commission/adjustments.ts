@@ -1,5 +1,5 @@
 import { buildAdjustmentLines } from '@tonnebook/shared/commission/adjustments';
-import { findNextPolicyDate } from '@tonnebook/shared/commission/calculation';
+import { findNextPolicyDate, selectTraderPolicies } from '@tonnebook/shared/commission/calculation';
 import { addMonths, getMonthStart, HOUR_MS } from '@tonnebook/shared/dates';
 import type { CommissionLineFields, CommissionMonth } from '@tonnebook/shared/records/commission';
 import type { Shipment } from '@tonnebook/shared/records/shipment';
@@ -45,7 +45,7 @@ async function listShipmentsWithChangedPolicy(
 ): Promise<Shipment[]> {
   const changes = await listPolicyChanges(records, traderId);
   const requests = changes.map((change) => {
-    const traderPolicies = policies.filter((policy) => policy.traderId === change.traderId);
+    const traderPolicies = selectTraderPolicies(policies, change.traderId);
     const nextPolicyDate = findNextPolicyDate(traderPolicies, change.effectiveFrom) ?? endDate;
     return records.listRecords({
       collection: 'shipments',
@@ -59,45 +59,25 @@ async function listShipmentsWithChangedPolicy(
   return (await Promise.all(requests)).flat();
 }
 
-/** `deleteRecord` writes the audit entry in the transaction of the delete, so none is missed. */
-async function listDeletedShipmentIds(
-  { records }: CommissionScope,
-  { changedSince }: ChangeWindow,
-): Promise<string[]> {
-  const entries = await records.listRecords({
-    collection: 'auditEntries',
-    filters: [
-      ['entity', '==', 'shipments'],
-      ['action', '==', 'delete'],
-      ['createdAt', '>=', changedSince],
-    ],
-    orderBy: [['createdAt', 'desc']],
-  });
-  return entries.map((entry) => entry.entityId);
-}
-
-/** Returns the adjustments of the month after `lastLock`, reading only what changed since then. */
+/**
+ * Returns the adjustments of the month after `lastLock`, reading only what changed since then.
+ * Deletes need no query: `canDeleteShipment` protects every shipment that was ever invoiced.
+ */
 export async function loadAdjustmentLines(
   scope: CommissionScope,
   lastLock: CommissionMonth,
 ): Promise<CommissionLineFields[]> {
-  const { records, policies, traderId } = scope;
+  const { records, policies } = scope;
   const month = addMonths(lastLock.month, 1);
   const changeWindow = {
     changedSince: lastLock.createdAt - LOCK_OVERLAP_MS,
     endDate: getMonthStart(month),
   };
-  const [deletedShipmentIds, ...shipmentLists] = await Promise.all([
-    listDeletedShipmentIds(scope, changeWindow),
+  const shipmentLists = await Promise.all([
     listEditedShipments(scope, changeWindow),
     listShipmentsWithChangedPolicy(scope, changeWindow),
   ]);
-  const shipments = shipmentLists.flat();
-  const lockedLines = await listByShipmentIds(records, 'commissionLines', [
-    ...shipments.map((shipment) => shipment.id),
-    ...deletedShipmentIds,
-  ]);
-  const lines = buildAdjustmentLines({ month, shipments, policies, lockedLines });
-  // The deleted shipments are those of every trader.
-  return lines.filter((line) => traderId === undefined || line.traderId === traderId);
+  const shipments = new Map(shipmentLists.flat().map((shipment) => [shipment.id, shipment]));
+  const lockedLines = await listByShipmentIds(records, 'commissionLines', [...shipments.keys()]);
+  return buildAdjustmentLines({ month, shipments: [...shipments.values()], policies, lockedLines });
 }

@@ -1,4 +1,4 @@
-import { AppError } from '@tonnebook/shared/errors';
+import type { CommissionPolicy } from '@tonnebook/shared/records/commission';
 import type { IsoDate } from '@tonnebook/shared/values';
 import type { CollectionReference, DocumentReference } from 'firebase-admin/firestore';
 import type { RecordReader } from '../recordReader';
@@ -9,7 +9,7 @@ import { decodeSnapshot, getPrivateCollection } from '../references';
  * A date on which a trader's policy was added, edited or removed since the last lock. The policies
  * themselves cannot tell this, because a removed or redated policy leaves no trace of its date.
  */
-export interface PolicyChange {
+interface PolicyChange {
   traderId: string;
   effectiveFrom: IsoDate;
 }
@@ -52,23 +52,12 @@ export async function clearPolicyChanges(transaction: RecordTransaction): Promis
   }
 }
 
-/** Rejects a second policy with the same trader and date, which would make the rate ambiguous. */
-export async function assertPolicyDateAvailable(
+export function listPolicies(
   records: RecordReader,
-  { traderId, effectiveFrom }: PolicyChange,
-): Promise<void> {
-  const [conflictingPolicy] = await records.listRecords({
+  traderId?: string,
+): Promise<CommissionPolicy[]> {
+  return records.listRecords({
     collection: 'commissionPolicies',
-    filters: [
-      ['traderId', '==', traderId],
-      ['effectiveFrom', '==', effectiveFrom],
-    ],
+    filters: [['traderId', '==', traderId]],
   });
-  if (conflictingPolicy) {
-    throw new AppError(
-      'policy-date-taken',
-      `Policy ${conflictingPolicy.id} already has effectiveFrom ${effectiveFrom}`,
-      { effectiveFrom },
-    );
-  }
 }

@@ -1,3 +1,4 @@
+import { needsPolicy } from '@tonnebook/shared/commission/lines';
 import { getMonthState, listMonths } from '@tonnebook/shared/commission/months';
 import {
   calculateTotals,
@@ -9,6 +10,7 @@ import {
   type ReportLine,
 } from '@tonnebook/shared/commission/report';
 import type { CommissionRange } from '@tonnebook/shared/commission/schemas';
+import { getReceivableStatus } from '@tonnebook/shared/deals/receivables';
 import { AppError } from '@tonnebook/shared/errors';
 import { isManager, type Viewer } from '@tonnebook/shared/permissions';
 import type { CommissionLineFields } from '@tonnebook/shared/records/commission';
@@ -58,7 +60,7 @@ export function readCommission<Result>(
 }
 
 export async function summarizeMonth(
-  { records, traderId, lastLock, today, getTraderName }: ReportScope,
+  { records, traderId, lastLock, policies, today, getTraderName }: ReportScope,
   month: IsoMonth,
   lines: readonly CommissionLineFields[],
 ): Promise<CommissionSummary> {
@@ -73,12 +75,12 @@ export async function summarizeMonth(
     month,
     state: getMonthState(month, today, lastLock?.month),
     totals: calculateTotals(lines),
-    traders: summarizeTraders(lines, payouts, getTraderName),
+    traders: summarizeTraders(lines, policies, payouts, getTraderName),
   };
 }
 
 async function loadReportLines(
-  { records, getTraderName }: ReportScope,
+  { records, policies, today, getTraderName }: ReportScope,
   lines: readonly CommissionLineFields[],
 ): Promise<ReportLine[]> {
   const shipmentIds = lines.flatMap((line) => line.shipmentId ?? []);
@@ -86,12 +88,16 @@ async function loadReportLines(
   const invoices = new Map(
     receivables
       .filter(({ kind, status }) => kind === 'Invoice' && status !== 'Void')
-      .map(({ shipmentId, number, status }) => [shipmentId, { number, status }]),
+      .map((invoice) => [
+        invoice.shipmentId,
+        { number: invoice.number, status: getReceivableStatus(invoice, today) },
+      ]),
   );
   const reportLines = lines.map((line) => ({
     ...line,
     id: getLineId(line),
     traderName: getTraderName(line.traderId),
+    needsPolicy: needsPolicy(line, policies),
     invoice: invoices.get(line.shipmentId) ?? null,
   }));
   return reportLines.sort(compareReportLines);

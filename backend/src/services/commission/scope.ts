@@ -3,6 +3,7 @@ import type { FieldName } from '@tonnebook/shared/query';
 import type { CommissionMonth, CommissionPolicy } from '@tonnebook/shared/records/commission';
 import type { RecordReader } from '../recordReader';
 import { findLastLock } from './locks';
+import { listPolicies } from './policies';
 
 /** Firestore's limit for the values of an `in` filter. */
 const MAX_IN_VALUES = 30;
@@ -22,10 +23,7 @@ export async function loadCommissionScope(
 ): Promise<CommissionScope> {
   const [lastLock, policies] = await Promise.all([
     findLastLock(records),
-    records.listRecords({
-      collection: 'commissionPolicies',
-      filters: [['traderId', '==', traderId]],
-    }),
+    listPolicies(records, traderId),
   ]);
   return { records, traderId, lastLock, policies };
 }

@@ -9,6 +9,11 @@ export const commission = {
   state: MONTH_STATE_LABELS,
   status: LINE_STATUS_LABELS,
   cause: ADJUSTMENT_CAUSE_LABELS,
+  total: {
+    ...LINE_STATUS_LABELS,
+    Adjustment: 'Adjustments',
+    CarriedForward: 'Carried, not payable yet',
+  },
   payable: 'Payable',
   shipmentsCredited: 'Shipments credited',
   noRate: 'No rate',
@@ -40,11 +45,12 @@ export const commission = {
     ClosingDeficit: 'This month’s total is negative, so nothing is paid and next month deducts it.',
     value: 'Shipment value',
     creditNotes: 'Credit notes',
-    exchangeRate: '{{currency}} to {{baseCurrency}}',
+    exchangeRate: '{{baseCurrency}} per 1 {{currency}}',
     rate: 'Rate from {{effectiveFrom, date}}',
     commission: 'Commission',
     earnedInLockedMonths: 'Now due for locked months',
     alreadyLocked: 'Already locked',
+    adjustment: 'Adjustment',
   },
   invoice: {
     Paid: 'Customer paid',
@@ -55,7 +61,7 @@ export const commission = {
   },
   lock: {
     action: 'Lock {{monthName}}',
-    earlierFirst: 'Lock {{monthName}} first',
+    review: 'Lock {{monthName}} first',
     title: 'Lock {{month, month}}?',
     message:
       '{{amount}} becomes final, and this can’t be undone. Anything that changes later is adjusted in the next unlocked month.',
@@ -67,7 +73,6 @@ export const commission = {
   payout: {
     record: 'Record payout',
     chooseTrader: 'Who was paid?',
-    trader: 'Trader',
     date: 'Paid on',
     reference: 'Reference (optional)',
     save: 'Save payout',
@@ -85,24 +90,20 @@ export const commission = {
   },
   export: {
     title: 'Export commission',
-    teamDescription:
-      'Every trader’s lines, with their arithmetic, for up to {{monthCount}} months.',
-    traderDescription:
-      'The lines of {{name}}, with their arithmetic, for up to {{monthCount}} months.',
+    description: 'Every line with its arithmetic, for one month or up to {{monthCount}}.',
     firstMonth: 'From',
     lastMonth: 'To',
   },
   pdf: {
-    title: 'Commission report',
+    provisional: 'Provisional',
     shipment: 'Shipment',
     type: 'Type',
     calculation: 'Calculation',
-    adjustments: 'Adjustments',
     totalPayable: 'Total payable',
     carriedTotal: 'Carried forward, not payable',
     summaryTitle: 'Summary in {{baseCurrency}}',
-    lessLocked: 'less {{amount, amount}} already locked',
-    reversal: 'Reverses {{amount, amount}} already locked',
+    lessLocked: '{{commission, amount}} less {{lockedAmount, amount}} already locked',
+    reversal: 'Reverses {{lockedAmount, amount}} already locked',
   },
   guide: {
     title: 'How commission works',

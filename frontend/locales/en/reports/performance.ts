@@ -3,7 +3,8 @@ import { COMPONENT_LABELS } from '@tonnebook/shared/performance/weights';
 export const performance = {
   title: 'Performance',
   score: 'Score',
-  outOf: 'out of 100',
+  scoreCaption: 'Score for {{month, month}}',
+  rankingLabel: '{{name}}, rank {{rank}}, score {{score}}',
   rank: 'Rank {{rank}} of {{rankedCount}}',
   change: {
     up: '▲ {{points}} on last month',
@@ -11,7 +12,7 @@ export const performance = {
     same: 'Same as last month',
     none: 'No score last month',
   },
-  previous: 'Last month: {{score}}, rank {{rank}}',
+  previous: 'Was {{score}}, rank {{rank}}',
   component: COMPONENT_LABELS,
   explanation: {
     wonValue: 'The value of contracts dated in the month, apart from cancelled ones.',
@@ -27,6 +28,7 @@ export const performance = {
     collections: '{{settled}} settled of {{due}}',
   },
   nothingToMeasure: 'Nothing to measure',
+  noRecords: 'Without any record in the month, this component scores 0.',
   points: '{{componentScore}} × weight {{weight}}% = {{points}} points',
   previousFigure: 'Last month: {{figure}}',
   task: {
@@ -48,12 +50,9 @@ export const performance = {
     description: 'Scores, components and the figures behind them for {{month, month}}.',
   },
   pdf: {
-    title: 'Performance report',
     ranking: 'Ranking',
     figures: 'The figures behind the scores',
-    rank: 'Rank',
-    rankValue: '{{rank}} of {{rankedCount}}',
-    trader: 'Trader',
+    change: 'Change',
     weightedComponent: '{{component}} (weight {{weight}}%): {{explanation}}',
   },
   guide: {
@@ -68,10 +67,7 @@ export const weights = {
   introduction:
     'Share 100% between the four components. The weights apply to every month’s scores.',
   invalid: 'Enter a whole number from 0 to 100.',
-  total: 'Total {{total}}%',
-  complete: 'Ready to save',
-  remaining: 'Add {{difference}} to save',
-  excess: 'Remove {{difference}} to save',
+  total: '{{total}} of 100',
   reset: 'Use the defaults',
   save: 'Save weights',
   saved: 'Weights saved',

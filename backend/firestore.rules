@@ -87,6 +87,17 @@ service cloud.firestore {
           && isList(record.searchTokens, 2000);
       }
 
+      function getLinkedPath(linkedType, id) {
+        let collections = { 'Lead': 'leads', 'Customer': 'customers', 'Contract': 'contracts' };
+        return /databases/$(database)/documents/tenants/$(tenantId)/$(collections[linkedType])/$(id);
+      }
+
+      // The evaluation fails, which denies the write, when the linked record does not exist.
+      function getLinkedOwnerId(record) {
+        let ownerField = record.linkedType == 'Contract' ? 'traderId' : 'ownerId';
+        return get(getLinkedPath(record.linkedType, record.linkedId)).data[ownerField];
+      }
+
       // ---- Company ----
 
       allow get: if isMember();
@@ -108,6 +119,7 @@ service cloud.firestore {
 
       // ---- Owner-written records ----
 
+      // A lead and a customer with the same id are one buyer, so only conversion may pair them.
       match /leads/{id} {
         function getEditableKeys() {
           return ['company', 'contactName', 'email', 'phone', 'country', 'grades', 'notes',
@@ -131,20 +143,98 @@ service cloud.firestore {
         allow create: if isOwnerCreate('ownerId', getEditableKeys().concat(['customerId']))
           && isValidLead(request.resource.data)
           && hasCurrentClosedAt(request.resource.data)
-          && request.resource.data.customerId == null;
+          && request.resource.data.customerId == null
+          && !exists(getLinkedPath('Customer', id));
         allow update: if isOwnerUpdate('ownerId', getEditableKeys())
           && isValidLead(request.resource.data)
           && (!getChangedKeys().hasAny(['status', 'closedAt']) || hasCurrentClosedAt(request.resource.data));
       }
 
-      match /customers/{id} { allow read: if canReadOwned('ownerId'); }
-      match /notes/{id} { allow read: if canReadOwned('ownerId'); }
-      match /tasks/{id} { allow read: if canReadOwned('assigneeId'); }
+      match /customers/{id} {
+        function getEditableKeys() {
+          return ['company', 'contactName', 'email', 'phone', 'country', 'address', 'searchKey',
+            'searchTokens'];
+        }
+
+        function isValidCustomer(customer) {
+          return hasValidContact(customer) && isText(customer.address, 0, 500);
+        }
+
+        allow read: if canReadOwned('ownerId');
+        allow create: if isOwnerCreate('ownerId', getEditableKeys().concat(['leadId', 'kycStatus']))
+          && isValidCustomer(request.resource.data)
+          && request.resource.data.leadId == null
+          && request.resource.data.kycStatus == 'NotStarted'
+          && !exists(getLinkedPath('Lead', id));
+        allow update: if isOwnerUpdate('ownerId', getEditableKeys())
+          && isValidCustomer(request.resource.data);
+      }
+
+      match /notes/{id} {
+        function isValidOwnNote(note) {
+          return note.authorId == request.auth.uid && isText(note.text, 1, 4000);
+        }
+
+        allow read: if canReadOwned('ownerId');
+        allow create: if isOwnerCreate('ownerId', ['authorId', 'linkedType', 'linkedId', 'text'])
+          && isValidOwnNote(request.resource.data)
+          && request.resource.data.linkedType in ['Lead', 'Customer']
+          && getLinkedOwnerId(request.resource.data) == request.auth.uid;
+        allow update: if isOwnerUpdate('ownerId', ['text'])
+          && isValidOwnNote(request.resource.data);
+      }
+
+      match /tasks/{id} {
+        function getEditableKeys() {
+          return ['title', 'dueAt', 'done', 'completedAt', 'isReminderPending', 'linkedType',
+            'linkedId', 'linkedLabel'];
+        }
+
+        function isValidTask(task) {
+          return isText(task.title, 1, 200)
+            && isText(task.linkedLabel, 0, 200)
+            && task.dueAt is timestamp
+            && task.done is bool
+            && task.isReminderPending is bool;
+        }
+
+        function hasAccessibleLink(task) {
+          return task.linkedType == null
+            ? task.linkedId == null
+            : (hasRole(['Admin', 'Manager'])
+              ? exists(getLinkedPath(task.linkedType, task.linkedId))
+              : getLinkedOwnerId(task) == request.auth.uid);
+        }
+
+        function hasCurrentCompletedAt(task) {
+          return task.completedAt == (task.done ? request.time : null);
+        }
+
+        // Completing cancels the reminder and moving dueAt schedules it. Reopening may do either.
+        function hasValidReminderChange(task) {
+          return task.done || getChangedKeys().hasAny(['dueAt'])
+            ? task.isReminderPending == !task.done
+            : resource.data.done || !getChangedKeys().hasAny(['isReminderPending']);
+        }
+
+        allow read: if canReadOwned('assigneeId');
+        allow create: if isOwnerCreate('assigneeId', getEditableKeys())
+          && isValidTask(request.resource.data)
+          && !request.resource.data.done
+          && request.resource.data.completedAt == null
+          && request.resource.data.isReminderPending
+          && hasAccessibleLink(request.resource.data);
+        allow update: if isOwnerUpdate('assigneeId', getEditableKeys())
+          && isValidTask(request.resource.data)
+          && hasValidReminderChange(request.resource.data)
+          && (!getChangedKeys().hasAny(['done', 'completedAt']) || hasCurrentCompletedAt(request.resource.data))
+          && (!getChangedKeys().hasAny(['linkedType', 'linkedId']) || hasAccessibleLink(request.resource.data));
+      }
 
       match /offers/{id} {
         function getEditableKeys() {
           return ['title', 'description', 'grade', 'tonnes', 'port', 'incoterm', 'price',
-            'currency', 'photos', 'isPublic'];
+            'currency', 'photos', 'contactPhone', 'isPublic'];
         }
 
         function isValidOffer(offer) {
@@ -158,6 +248,7 @@ service cloud.firestore {
             && offer.currency.matches('[A-Z]{3}')
             && isList(offer.photos, 10)
             && isText(offer.photos.join(''), 0, 5000)
+            && isText(offer.contactPhone, 0, 40)
             && offer.isPublic is bool;
         }
 

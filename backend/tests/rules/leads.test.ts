@@ -1,64 +1,77 @@
-import { randomUUID } from 'node:crypto';
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
+import { EMPTY_CONTACT } from '@tonnebook/shared/crm/buyers';
 import { buildNewLead } from '@tonnebook/shared/crm/leads';
-import { doc, setDoc, updateDoc } from 'firebase/firestore';
-import { beforeAll, describe, it } from 'vitest';
+import { serverTimestamp } from 'firebase/firestore';
+import { describe, it } from 'vitest';
+import { insertCustomer } from '../../../dev/fixtures/crm';
 import { insertLead } from '../../../dev/fixtures/records';
-import { createTestTenant, type TestTenant } from '../../../dev/fixtures/testTenant';
-import {
-  buildCreateMetadata,
-  buildUpdateMetadata,
-  getClientFirestore,
-  setUpRules,
-} from '../support/rules';
+import { describeOwnerWrites, INVALID_CONTACT_FIELDS } from '../support/ownerWrites';
 
-setUpRules();
+const INPUT = {
+  ...EMPTY_CONTACT,
+  company: 'Öz Metal',
+  country: 'TR',
+  grades: ['Zorba'],
+  notes: '',
+  status: 'New',
+  lostReason: '',
+};
 
-let tenant: TestTenant;
-beforeAll(async () => {
-  tenant = await createTestTenant();
+const { members, createRecordAs, updateRecordAs } = describeOwnerWrites({
+  collection: 'leads',
+  buildFields: (owner) => buildNewLead(INPUT, owner.id, 0),
+  insertRecord: insertLead,
+  validChanges: { notes: 'Call back' },
+  invalidFields: [
+    ...INVALID_CONTACT_FIELDS,
+    ['11 grades', { grades: Array(11).fill('Zorba') }],
+    ['a grade that is not text', { grades: [{ code: 'Zorba' }] }],
+    ['notes of 4,001 characters', { notes: 'x'.repeat(4001) }],
+    ['an unknown status', { status: 'Archived' }],
+    ['Lost without a reason', { status: 'Lost', closedAt: serverTimestamp() }],
+    ['Won without closedAt', { status: 'Won' }],
+    ['a backdated closedAt', { status: 'Won', closedAt: new Date('2020-01-01') }],
+    ['closedAt on an open lead', { closedAt: serverTimestamp() }],
+    ['a customerId', { customerId: 'customer-1' }],
+  ],
 });
 
-function getLeadReference(author, leadId) {
-  return doc(getClientFirestore(author), `tenants/${tenant.tenantId}/leads/${leadId}`);
-}
-
-function createLeadAs(author, overrides = {}) {
-  const input = {
-    company: 'Öz Metal',
-    contactName: '',
-    email: '',
-    phone: '',
-    country: 'TR',
-    grades: ['Zorba'],
-    notes: '',
-    status: 'New',
-    lostReason: '',
-  };
-  return setDoc(getLeadReference(author, randomUUID()), {
-    ...buildNewLead(input, author.id, 0),
-    ...buildCreateMetadata(author),
-    ...overrides,
-  });
-}
-
-async function updateLeadAs(author, changes) {
-  const lead = await insertLead(tenant.trader);
-  return updateDoc(getLeadReference(author, lead.id), {
-    ...buildUpdateMetadata(author),
-    ...changes,
-  });
-}
-
 describe('lead write rules', () => {
-  it('allows a Trader to create their own lead', () => assertSucceeds(createLeadAs(tenant.trader)));
+  it('allows the longest input that the form accepts', () => {
+    const company = 'شركة الخليج لتجارة المعادن والخردة '.repeat(4).slice(0, 120);
+    const grades = Array.from({ length: 10 }, (_, index) => String(index).repeat(60));
+    const fields = buildNewLead(
+      { ...INPUT, company, grades, notes: 'ş'.repeat(4000) },
+      members.trader.id,
+      0,
+    );
 
-  it('denies creating a lead for a colleague', () =>
-    assertFails(createLeadAs(tenant.trader, { ownerId: tenant.colleague.id })));
+    return assertSucceeds(createRecordAs(members.trader, fields));
+  });
 
-  it('allows the owner to edit a lead', () =>
-    assertSucceeds(updateLeadAs(tenant.trader, { notes: 'Call back' })));
+  it('allows losing a lead with a reason at the request time', () =>
+    assertSucceeds(
+      updateRecordAs(members.trader, {
+        status: 'Lost',
+        lostReason: 'Price',
+        closedAt: serverTimestamp(),
+      }),
+    ));
 
-  it("denies an Admin editing a Trader's lead directly", () =>
-    assertFails(updateLeadAs(tenant.admin, { notes: 'Call back' })));
+  it('allows editing a Won lead without touching closedAt', () =>
+    assertSucceeds(updateRecordAs(members.trader, { notes: 'Repeat buyer' }, { status: 'Won' })));
+
+  it('allows reopening a lead with closedAt cleared', () =>
+    assertSucceeds(
+      updateRecordAs(members.trader, { status: 'New', closedAt: null }, { status: 'Won' }),
+    ));
+
+  it('denies reopening a lead that keeps closedAt', () =>
+    assertFails(updateRecordAs(members.trader, { status: 'New' }, { status: 'Won' })));
+
+  it("denies a lead with the id of a colleague's customer", async () => {
+    const customer = await insertCustomer(members.colleague);
+
+    await assertFails(createRecordAs(members.trader, {}, { recordId: customer.id }));
+  });
 });

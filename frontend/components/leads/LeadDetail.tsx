@@ -1,99 +1,77 @@
-import { isAdmin } from '@tonnebook/shared/permissions';
-import { OPEN_LEAD_STATUSES, type Lead, type LeadStatus } from '@tonnebook/shared/records/crm';
-import { formatCountry } from '@tonnebook/shared/reference/countries';
-import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { Buyer } from '@tonnebook/shared/crm/buyers';
+import type { Lead } from '@tonnebook/shared/records/crm';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSession } from '../../contexts/SessionContext';
-import { useSubmitWrite } from '../../hooks/data/useSubmitWrite';
-import { useAction } from '../../hooks/useAction';
-import { useLeadWrites } from '../../hooks/useLeads';
-import { requestConfirmation } from '../../services/confirmation';
-import { buildCommandWrite } from '../../services/writeQueue/writeRequests';
-import { goBack } from '../../utils/navigation';
-import OverflowMenu from '../layout/OverflowMenu';
+import { useSheetState } from '../../hooks/useSheetState';
+import BuyerDetailRows from '../crm/BuyerDetailRows';
+import BuyerHeader from '../crm/BuyerHeader';
+import BuyerMenu from '../crm/BuyerMenu';
+import BuyerQuotations from '../crm/BuyerQuotations';
 import StackScreen from '../layout/StackScreen';
-import RelatedWrites from '../offline/RelatedWrites';
+import OpenTaskGroup from '../tasks/OpenTaskGroup';
+import Timeline from '../timeline/Timeline';
+import type { SheetAction } from '../ui/ActionSheet';
 import AppText from '../ui/AppText';
-import Avatar from '../ui/Avatar';
 import Card from '../ui/Card';
-import Column from '../ui/Column';
-import Row from '../ui/Row';
-import StepDots from '../ui/StepDots';
+import SegmentTabs from '../ui/SegmentTabs';
+import LeadFooter from './LeadFooter';
+import LeadPipeline from './LeadPipeline';
+import LostReasonSheet from './LostReasonSheet';
 
-const PIPELINE_STATUSES: LeadStatus[] = [...OPEN_LEAD_STATUSES, 'Won'];
+const LEAD_TABS = ['activity', 'details', 'quotations'] as const;
+type LeadTab = (typeof LEAD_TABS)[number];
 
 type Props = { lead: Lead };
 
 export default function LeadDetail({ lead }: Props): ReactElement {
   const { t } = useTranslation();
-  const { member } = useSession();
-  const submitWrite = useSubmitWrite();
-  const { buildUpdateWrite } = useLeadWrites();
-  const statusAction = useAction((stepIndex: number) =>
-    submitWrite(
-      buildUpdateWrite(lead, { status: PIPELINE_STATUSES[stepIndex] }, lead.version),
-      t('crm.leadSaved'),
-    ),
-  );
-  const deleteAction = useAction(async () => {
-    const title = t('crm.deleteLead.title', { company: lead.company });
-    await requestConfirmation({
-      title,
-      message: t('crm.deleteLead.message'),
-      confirmLabel: t('crm.deleteLead.action'),
-      isDestructive: true,
-    });
-    await submitWrite(
-      buildCommandWrite({ collection: 'leads', recordId: lead.id, label: title }, 'deleteLead', {
-        leadId: lead.id,
-      }),
-      t('crm.deleteLead.done'),
-    );
-    goBack();
-  });
+  const [tab, setTab] = useState<LeadTab>('activity');
+  const lostDraftKey = `lostReason:${lead.id}`;
+  const lostSheet = useSheetState(lostDraftKey);
+  const buyer: Buyer = { ...lead, type: 'Lead' };
+  const isConverted = lead.customerId !== null;
+  const lostAction: SheetAction = {
+    label: t('crm.leads.lost.action'),
+    icon: 'close-circle-outline',
+    onPress: lostSheet.open,
+  };
 
   return (
     <StackScreen
-      title={t('crm.lead')}
+      title={t('crm.recordType.Lead')}
       headerActions={
-        <OverflowMenu
-          title={lead.company}
-          actions={[
-            {
-              label: t('crm.editLead'),
-              icon: 'create-outline',
-              onPress: () => router.push(`/leads/${lead.id}/edit`),
-            },
-            (isAdmin(member) || lead.ownerId === member.id) && {
-              label: t('crm.deleteLead.action'),
-              icon: 'trash-outline',
-              isDestructive: true,
-              onPress: deleteAction.run,
-            },
-          ]}
+        <BuyerMenu
+          buyer={buyer}
+          isConverted={isConverted}
+          extraAction={lead.status !== 'Lost' && lostAction}
         />
       }
+      footer={<LeadFooter lead={lead} />}
     >
-      <RelatedWrites recordId={lead.id} />
-      <Row gap="md">
-        <Avatar name={lead.company} size={64} />
-        <Column isFlexible>
-          <AppText role="heading" variant="title">
-            {lead.company}
+      <BuyerHeader buyer={buyer} />
+      <LeadPipeline lead={lead} />
+      <OpenTaskGroup linkedId={lead.id} />
+      <SegmentTabs<LeadTab>
+        options={LEAD_TABS.map((value) => ({ value, label: t(`crm.tabs.${value}`) }))}
+        value={tab}
+        onChange={setTab}
+      />
+      {tab === 'activity' && <Timeline buyer={buyer} addedAt={lead.createdAt} />}
+      {tab === 'details' && <BuyerDetailRows record={lead} />}
+      {tab === 'details' && lead.notes !== '' && (
+        <Card>
+          <AppText variant="label" color="muted">
+            {t('crm.fields.notes')}
           </AppText>
-          <AppText variant="caption" color="muted">
-            {formatCountry(lead.country)}
-          </AppText>
-        </Column>
-      </Row>
-      <Card>
-        <StepDots
-          labels={PIPELINE_STATUSES.map((status) => t(`common.status.${status}`))}
-          currentIndex={PIPELINE_STATUSES.indexOf(lead.status)}
-          onSelect={statusAction.run}
-        />
-      </Card>
+          <AppText selectable>{lead.notes}</AppText>
+        </Card>
+      )}
+      {tab === 'quotations' && (
+        <BuyerQuotations buyerField={isConverted ? 'customerId' : 'leadId'} buyerId={lead.id} />
+      )}
+      {lostSheet.isOpen && (
+        <LostReasonSheet lead={lead} draftKey={lostDraftKey} onClose={lostSheet.close} />
+      )}
     </StackScreen>
   );
 }

@@ -1,23 +1,27 @@
+import { EMPTY_CONTACT } from '@tonnebook/shared/crm/buyers';
 import { leadInputSchema, type LeadInput } from '@tonnebook/shared/crm/leads';
+import { idSchema } from '@tonnebook/shared/fieldSchemas';
+import { isManager } from '@tonnebook/shared/permissions';
 import type { Lead } from '@tonnebook/shared/records/crm';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useSession } from '../../contexts/SessionContext';
 import { useQueuedForm } from '../../hooks/forms/useQueuedForm';
+import { useDuplicateConfirmation } from '../../hooks/useDuplicateBuyers';
 import { useLeadWrites } from '../../hooks/useLeads';
 import { goBack } from '../../utils/navigation';
+import ContactFieldSet from '../crm/ContactFieldSet';
 import FormScreen from '../form/FormScreen';
-import { COUNTRY_OPTIONS } from '../form/referenceOptions';
-import SelectField from '../form/SelectField';
+import MemberField from '../form/MemberField';
 import TextField from '../form/TextField';
 import GradeField from '../grades/GradeField';
+import LeadStatusFields from './LeadStatusFields';
 
+const leadFormSchema = leadInputSchema.safeExtend({ ownerId: idSchema });
 const EMPTY_LEAD: LeadInput = {
-  company: '',
-  contactName: '',
-  email: '',
-  phone: '',
-  country: '',
+  ...EMPTY_CONTACT,
   grades: [],
   notes: '',
   status: 'New',
@@ -28,43 +32,45 @@ type Props = { lead?: Lead };
 
 export default function LeadForm({ lead }: Props): ReactElement {
   const { t } = useTranslation();
+  const { member } = useSession();
   const { buildCreateWrite, buildUpdateWrite } = useLeadWrites();
+  const confirmIfDuplicate = useDuplicateConfirmation();
   const form = useQueuedForm({
     draftKey: `lead:${lead?.id ?? 'new'}`,
-    schema: leadInputSchema,
-    defaultValues: lead ?? EMPTY_LEAD,
+    schema: leadFormSchema,
+    defaultValues: lead ?? { ...EMPTY_LEAD, ownerId: member.id },
     version: lead?.version,
-    buildWrite: ({ values, changes, newRecordId, version }) =>
-      lead ? buildUpdateWrite(lead, changes, version) : buildCreateWrite(newRecordId, values),
-    successMessage: t('crm.leadSaved'),
-    onSaved: ({ recordId }) => (lead ? goBack() : router.replace(`/leads/${recordId}`)),
+    errorFields: { 'assignee-inactive': 'ownerId' },
+    async buildWrite({ values: { ownerId, ...input }, changes, newRecordId, version }) {
+      if (lead) return buildUpdateWrite(lead, changes, version);
+      await confirmIfDuplicate(input);
+      return buildCreateWrite(newRecordId, input, ownerId);
+    },
+    successMessage: t('crm.leads.saved'),
+    onSaved({ recordId, isQueued }): void {
+      // A queued lead for another member is a command, so it has no record to open yet.
+      const isQueuedCommand = isQueued && form.methods.getValues('ownerId') !== member.id;
+      if (lead || isQueuedCommand) goBack();
+      else router.replace(`/leads/${recordId}`);
+    },
   });
   const { control } = form;
 
   return (
     <FormScreen
-      title={t(lead ? 'crm.editLead' : 'crm.newLead')}
+      title={t(lead ? 'crm.leads.edit' : 'crm.leads.new')}
       form={form}
-      submitLabel={t('crm.saveLead')}
+      submitLabel={t('crm.leads.save')}
     >
-      <TextField control={control} name="company" label={t('crm.fields.company')} kind="name" />
-      <SelectField
-        control={control}
-        name="country"
-        label={t('common.country')}
-        options={COUNTRY_OPTIONS}
-        pickerName="country"
-      />
-      <TextField
-        control={control}
-        name="contactName"
-        label={t('crm.fields.contactName')}
-        kind="name"
-      />
-      <TextField control={control} name="phone" label={t('crm.fields.phone')} kind="phone" />
-      <TextField control={control} name="email" label={t('common.email')} kind="email" />
-      <GradeField control={control} name="grades" label={t('crm.fields.grades')} />
-      <TextField control={control} name="notes" label={t('crm.fields.notes')} multiline />
+      <FormProvider {...form.methods}>
+        <ContactFieldSet isNewRecord={!lead} hasLocationButton />
+        <GradeField control={control} name="grades" label={t('crm.fields.grades')} />
+        <LeadStatusFields />
+        {!lead && isManager(member) && (
+          <MemberField control={control} name="ownerId" label={t('crm.fields.owner')} />
+        )}
+        <TextField control={control} name="notes" label={t('crm.fields.notes')} multiline />
+      </FormProvider>
     </FormScreen>
   );
 }

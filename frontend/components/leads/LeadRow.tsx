@@ -1,39 +1,71 @@
 import type { Lead } from '@tonnebook/shared/records/crm';
-import { formatCountry } from '@tonnebook/shared/reference/countries';
 import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAction } from '../../hooks/useAction';
+import { openWhatsApp } from '../../services/contactLinks';
 import { openRecord } from '../../utils/navigation';
-import PendingBadge from '../offline/PendingBadge';
-import AppText from '../ui/AppText';
-import Avatar from '../ui/Avatar';
-import Card from '../ui/Card';
-import Column from '../ui/Column';
-import Row from '../ui/Row';
-import StatusBadge from '../ui/StatusBadge';
-import Tag from '../ui/Tag';
+import { CARD_PADDING } from '../ui/Card';
+import Icon from '../ui/Icon';
+import IconButton from '../ui/IconButton';
+import Touchable from '../ui/Touchable';
+import LeadSummary from './LeadSummary';
 
-type Props = { lead: Lead };
+type Props = {
+  lead: Lead;
+  ownerName?: string;
+  /** When it is defined, the row is a checkbox that calls `onToggle`. */
+  isSelected?: boolean;
+  onToggle?(leadId: string): void;
+};
 
-export default memo(function LeadRow({ lead }: Props): ReactElement {
+export default memo(function LeadRow({
+  lead,
+  ownerName,
+  isSelected,
+  onToggle,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const { id, company, phone } = lead;
+  const whatsAppAction = useAction(() => openWhatsApp({ phone }));
+  const summary = <LeadSummary lead={lead} ownerName={ownerName} />;
+
+  if (isSelected !== undefined) {
+    return (
+      <Touchable
+        role="checkbox"
+        aria-label={company}
+        aria-checked={isSelected}
+        onPress={() => onToggle?.(id)}
+      >
+        {summary}
+        <View style={styles.control}>
+          <Icon
+            name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+            size={28}
+            color={isSelected ? 'primary' : 'muted'}
+          />
+        </View>
+      </Touchable>
+    );
+  }
   return (
-    <Card onPress={() => openRecord({ collection: 'leads', id: lead.id })}>
-      <Row gap="md">
-        <Avatar name={lead.company} />
-        <Column isFlexible>
-          <AppText variant="bodyStrong" numberOfLines={2}>
-            {lead.company}
-          </AppText>
-          <AppText variant="caption" color="muted">
-            {[lead.contactName, formatCountry(lead.country)].filter(Boolean).join(' · ')}
-          </AppText>
-        </Column>
-      </Row>
-      <Row isWrapping>
-        <StatusBadge status={lead.status} />
-        <PendingBadge recordId={lead.id} />
-        {lead.grades.map((grade) => (
-          <Tag key={grade} label={grade} />
-        ))}
-      </Row>
-    </Card>
+    <View>
+      <Touchable onPress={() => openRecord({ collection: 'leads', id })}>{summary}</Touchable>
+      {phone !== '' && (
+        <View style={styles.control}>
+          <IconButton
+            icon="logo-whatsapp"
+            label={t('crm.contact.whatsAppCompany', { company })}
+            variant="tinted"
+            onPress={whatsAppAction.run}
+          />
+        </View>
+      )}
+    </View>
   );
+});
+
+const styles = StyleSheet.create({
+  control: { position: 'absolute', top: CARD_PADDING, right: CARD_PADDING },
 });

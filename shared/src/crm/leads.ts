@@ -1,27 +1,21 @@
 import * as z from 'zod';
 import { pickChangedFields } from '../changedFields';
-import {
-  buildOptionalTextSchema,
-  buildRequiredTextSchema,
-  countrySchema,
-  optionalEmailSchema,
-  optionalPhoneSchema,
-} from '../fieldSchemas';
+import { buildOptionalTextSchema, buildRequiredTextSchema } from '../fieldSchemas';
 import type { RecordFields } from '../records/base';
 import { LEAD_STATUSES, type Lead, type LeadStatus } from '../records/crm';
-import { buildQueryToken, buildSearchKey, buildSearchTokens } from '../search';
+import { buildQueryToken, buildSearchTokens } from '../search';
 import type { Instant } from '../values';
+import { CONTACT_FIELD_SCHEMAS } from './buyers';
+import { buildCompanyKey } from './duplicates';
+
+export const lostReasonSchema = buildOptionalTextSchema(300);
 
 const leadFieldsSchema = z.object({
-  company: buildRequiredTextSchema(120),
-  contactName: buildOptionalTextSchema(120),
-  email: optionalEmailSchema,
-  phone: optionalPhoneSchema,
-  country: countrySchema,
+  ...CONTACT_FIELD_SCHEMAS,
   grades: z.array(buildRequiredTextSchema(60)).max(10, 'crm.validation.tooManyGrades'),
   notes: buildOptionalTextSchema(4000),
   status: z.enum(LEAD_STATUSES),
-  lostReason: buildOptionalTextSchema(300),
+  lostReason: lostReasonSchema,
 });
 
 export type LeadInput = z.infer<typeof leadFieldsSchema>;
@@ -55,7 +49,7 @@ function buildSearchFields({
   const gradeTokens = grades.flatMap((grade) =>
     ['', ...prefixes].map((prefix) => `${grade}|${prefix}`),
   );
-  return { searchKey: buildSearchKey(company), searchTokens: [...prefixes, ...gradeTokens] };
+  return { searchKey: buildCompanyKey(company), searchTokens: [...prefixes, ...gradeTokens] };
 }
 
 export function buildNewLead(input: LeadInput, ownerId: string, now: Instant): RecordFields<Lead> {

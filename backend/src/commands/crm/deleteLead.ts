@@ -1,8 +1,6 @@
 import type { ParsedInput } from '@tonnebook/shared/commands/index';
-import { AppError } from '@tonnebook/shared/errors';
-import { ADMIN_ROLES } from '@tonnebook/shared/roles';
-import { assertRole } from '../../services/authentication';
 import type { MemberContext } from '../../services/context';
+import { assertBuyerDeletable, releaseLinkedRecords } from '../../services/crm/buyerDeletion';
 import { runOperation } from '../../services/operations';
 
 export function deleteLead(
@@ -11,13 +9,9 @@ export function deleteLead(
 ): Promise<null> {
   return runOperation(context, async (transaction) => {
     const lead = await transaction.getAccessibleRecord(context.member, 'leads', leadId);
-    if (lead.ownerId !== context.member.id) assertRole(context.member, ADMIN_ROLES);
-    const quotations = await transaction.listRecords(
-      { collection: 'quotations', filters: [['leadId', '==', leadId]] },
-      1,
-    );
-    if (quotations.length > 0)
-      throw new AppError('record-has-deals', `Lead ${leadId} has a quotation`);
+    await assertBuyerDeletable(transaction, context.member, lead);
+    await releaseLinkedRecords(transaction, leadId, lead.customerId ? 'Customer' : null);
+    if (lead.customerId) transaction.updateRecord('customers', lead.customerId, { leadId: null });
     transaction.deleteRecord('leads', lead);
     return null;
   });

@@ -6,7 +6,7 @@ import LeadForm from '../../../../components/leads/LeadForm';
 export default function EditLeadScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <RouteRecordScreen collection="leads" title={t('crm.editLead')}>
+    <RouteRecordScreen collection="leads" title={t('crm.leads.edit')}>
       {(lead) => <LeadForm lead={lead} />}
     </RouteRecordScreen>
   );

@@ -6,7 +6,7 @@ import LeadDetail from '../../../../components/leads/LeadDetail';
 export default function LeadScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <RouteRecordScreen collection="leads" title={t('crm.lead')}>
+    <RouteRecordScreen collection="leads" title={t('crm.recordType.Lead')}>
       {(lead) => <LeadDetail lead={lead} />}
     </RouteRecordScreen>
   );

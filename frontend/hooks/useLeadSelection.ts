@@ -1,0 +1,30 @@
+import { MAX_REASSIGNED_BUYERS } from '@tonnebook/shared/crm/buyers';
+import { useCallback, useState } from 'react';
+
+export interface LeadSelection {
+  /** `undefined` while the list is not in selection mode. */
+  selectedIds: string[] | undefined;
+  /** Enters selection mode. It keeps the first `MAX_REASSIGNED_BUYERS` of `leadIds`. */
+  selectLeads(leadIds: string[]): void;
+  toggleLead(leadId: string): void;
+  stopSelecting(): void;
+}
+
+export function useLeadSelection(): LeadSelection {
+  const [selectedIds, setSelectedIds] = useState<string[]>();
+  const toggleLead = useCallback(
+    (leadId: string) =>
+      setSelectedIds((leadIds = []) =>
+        leadIds.includes(leadId)
+          ? leadIds.filter((id) => id !== leadId)
+          : [...leadIds, leadId].slice(0, MAX_REASSIGNED_BUYERS),
+      ),
+    [],
+  );
+  return {
+    selectedIds,
+    selectLeads: (leadIds) => setSelectedIds(leadIds.slice(0, MAX_REASSIGNED_BUYERS)),
+    toggleLead,
+    stopSelecting: () => setSelectedIds(undefined),
+  };
+}

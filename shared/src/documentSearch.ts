@@ -1,3 +1,4 @@
+import type { FieldName, QueryDefinition } from './query';
 import { buildSearchTokens } from './search';
 
 /** `SC-2027-0031` is found by itself, by `2027-0031`, by `0031`, by `31` and by `SC 31`. */
@@ -11,4 +12,22 @@ export function buildDocumentSearchTokens(
   texts: readonly string[],
 ): string[] {
   return buildSearchTokens([...documentNumbers.flatMap(listNumberSpellings), ...texts]);
+}
+
+type DocumentCollection = 'quotations' | 'contracts' | 'shipments' | 'receivables';
+
+/** The records of `collection` that match any given `status` and `searchToken`, newest first. */
+export function buildDocumentsQuery<Name extends DocumentCollection>(
+  collection: Name,
+  { status, searchToken }: { status?: string; searchToken?: string } = {},
+): QueryDefinition<Name> {
+  // TypeScript cannot resolve the field names of a generic collection; all four have these fields.
+  return {
+    collection,
+    filters: [
+      ['status' as FieldName<Name>, '==', status],
+      ['searchTokens' as FieldName<Name>, 'array-contains', searchToken],
+    ],
+    orderBy: [['createdAt' as FieldName<Name>, 'desc']],
+  };
 }

@@ -1,6 +1,111 @@
 import type { ContractsErrorCode } from '@tonnebook/shared/commands/contracts';
 
-export const contracts = {};
+export const contracts = {
+  contract: 'Contract',
+  customer: 'Customer',
+  trader: 'Trader',
+  closedShort: 'Closed short',
+  futureDate: {
+    title: '{{date, date}} is in the future',
+    message: 'Check the date before you go on. Invoices and commission follow it.',
+    action: 'Use this date',
+  },
+  list: {
+    activeCount_zero: 'No active contracts',
+    activeCount_one: '1 active contract',
+    activeCount_other: '{{count}} active contracts',
+    search: 'Search customer or number',
+    emptyTitle: 'No contracts yet',
+    emptyMessage: 'Create one from an accepted quotation, or start from a blank one.',
+    emptyAction: 'Create a contract',
+  },
+  form: {
+    newTitle: 'New contract',
+    editTitle: 'Edit contract',
+    create: 'Create contract',
+    save: 'Save contract',
+    saved: 'Contract saved',
+    buyer: 'Buyer',
+    buyerOwner: 'The buyer’s owner',
+    fromQuotation: '{{buyerName}}, at the prices accepted in {{number}}.',
+    contractDate: 'Contract date',
+    rate: 'Exchange rate for 1 {{currency}}',
+    rateMissing: 'Your company has no rate for this date. Enter the one to fix on this contract.',
+    rateFixed: '{{rate}}, fixed at the contract date.',
+    rateOverridable: '{{rate}}, fixed at the contract date. Type another to override it.',
+    changeTerms: 'Change terms',
+    advanceHint: 'Raises a proforma and locks the contract.',
+  },
+  terms: {
+    title: 'Terms',
+    delivery: 'Delivery',
+    loadingPort: 'Loading port',
+    destinationPort: 'Destination port',
+    window: 'Shipment window',
+    windowStart: 'Ship from',
+    windowEnd: 'Ship by',
+    windowRange: '{{start, date}} to {{end, date}}',
+    windowFrom: 'From {{start, date}}',
+    windowUntil: 'By {{end, date}}',
+    tolerance: 'Tolerance',
+    tolerancePerLine: '±{{percent}} per line',
+    advance: 'Advance',
+    advanceSummary: '{{percent}} advance',
+    paymentDays: 'Days to pay',
+    dayUnit: 'days',
+    payment: 'Payment',
+    paymentPeriod_zero: 'Due on invoice',
+    paymentPeriod_one: '1 day from invoice',
+    paymentPeriod_other: '{{count}} days from invoice',
+    exchangeRate: 'Exchange rate',
+    notes: 'Other conditions',
+  },
+  detail: {
+    shipped: 'Shipped',
+    shippedProgress: '{{shipped, tonnes}} of {{total, tonnes}}',
+    paid: 'Paid',
+    material: 'Material',
+    quotation: 'Open quotation',
+    openCustomer: 'Open customer',
+    addShipment: 'Add shipment · {{tonnes, tonnes}} left',
+    openShipment: 'Open shipment {{sequenceNumber}}',
+    collect: 'Collect {{number}}',
+    viewPdf: 'View contract PDF',
+    noShipments: 'No shipments on this contract.',
+    noReceivables: 'No invoices yet. One is raised when a shipment is marked as shipped.',
+    kycWarning: 'This buyer’s KYC isn’t approved. You can still trade.',
+    unusedAdvance:
+      '{{currency}} {{amount, amount}} of the advance was not used. A Manager can close the contract short to credit it.',
+  },
+  cancel: {
+    action: 'Cancel contract',
+    title: 'Cancel {{number}}?',
+    message:
+      'It will no longer count as a deal won, and any proforma becomes void. This can’t be undone.',
+    done: 'Contract cancelled',
+  },
+  closeShort: {
+    action: 'Close short',
+    title: 'Close {{number}} short?',
+    message: 'The contract ends at the {{tonnes, tonnes}} shipped. This can’t be undone.',
+    messageWithAdvance:
+      'The contract ends at the {{tonnes, tonnes}} shipped, and the unused advance of {{currency}} {{amount, amount}} is credited to the customer. This can’t be undone.',
+    done: 'Contract closed short',
+  },
+  pdf: {
+    action: 'Contract PDF',
+    title: 'Sales contract',
+    forSeller: 'For the seller',
+    forBuyer: 'For the buyer',
+    emailSubject: '{{title}} {{reference}} from {{companyName}}',
+    emailBody:
+      'Dear {{recipientName}},\n\nPlease find attached: {{title}} {{reference}}.\n\nKind regards,\n{{senderName}}',
+  },
+  validation: {
+    wholeNumber: 'Enter a whole number.',
+    windowOrder: 'Choose a date on or after the start.',
+  },
+};
 
 export const contractsErrors: Record<ContractsErrorCode, string> = {
   'contract-rate-required':

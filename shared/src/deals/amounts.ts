@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import { formatAmount } from '../format';
 import { roundMoney } from '../money';
 import type { Decimal } from '../values';
 
@@ -12,4 +13,13 @@ export function getMinAmount(first: Decimal, ...others: Decimal[]): Decimal {
   return roundMoney(
     others.reduce((min, value) => (min.gt(value) ? new Big(value) : min), new Big(first)),
   );
+}
+
+/** `'348373.73'` → `348,374` */
+export function formatWholeNumber(value: Decimal): string {
+  return formatAmount(new Big(value).round().toFixed()).replace(/\.00$/, '');
+}
+
+export function getAbsoluteAmount(amount: Decimal): Decimal {
+  return roundMoney(new Big(amount).abs());
 }

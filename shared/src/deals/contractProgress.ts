@@ -18,7 +18,7 @@ export function getToleranceRange(
   return { min: new Big(tonnes).minus(allowance), max: allowance.plus(tonnes) };
 }
 
-export function sumLineTonnes(
+export function sumShipmentTonnes(
   shipments: readonly Pick<Shipment, 'lines'>[],
   lineIndex: number,
 ): Decimal {
@@ -38,7 +38,7 @@ export function isEveryLineFulfilled(
   const shipped = selectShipped(shipments);
   return lines.every((line, lineIndex) =>
     getToleranceRange(line.tonnes, terms.tolerancePercent).min.lte(
-      sumLineTonnes(shipped, lineIndex),
+      sumShipmentTonnes(shipped, lineIndex),
     ),
   );
 }
@@ -63,7 +63,9 @@ export function deriveContractProgress(
   return {
     status: deriveContractStatus(contract, shipments),
     shippedTonnes: sumTonnes(shippedLines.map((line) => line.tonnes)),
-    allocatedTonnes: contract.lines.map((_line, lineIndex) => sumLineTonnes(shipments, lineIndex)),
+    allocatedTonnes: contract.lines.map((_line, lineIndex) =>
+      sumShipmentTonnes(shipments, lineIndex),
+    ),
   };
 }
 

@@ -1,15 +1,13 @@
 import Big from 'big.js';
 import { AppError } from '../errors';
 import { subtractMoney, sumMoney } from '../money';
+import type { QueryDefinition } from '../query';
 import type { CreditNote, Receivable } from '../records/billing';
 import type { Shipment } from '../records/shipment';
-import type { Decimal } from '../values';
+import type { CurrencyCode, Decimal } from '../values';
 import { getMinAmount, isPositiveDecimal } from './amounts';
 
-export type CreditState = Pick<
-  CreditNote,
-  'allocations' | 'unappliedAmount' | 'hasUnappliedAmount'
->;
+type CreditState = Pick<CreditNote, 'allocations' | 'unappliedAmount' | 'hasUnappliedAmount'>;
 type CreditTarget = Pick<Receivable, 'id' | 'number'>;
 
 function addAllocation<Note extends CreditState>(
@@ -92,4 +90,19 @@ export function assertCreditableAmount(shipment: Shipment, amount: Decimal): voi
       currency: shipment.currency,
     },
   );
+}
+
+/** The credit notes that hold a customer's credit, in `currency` or else in every currency. */
+export function buildUnappliedCreditQuery(
+  customerId: string,
+  currency?: CurrencyCode,
+): QueryDefinition<'creditNotes'> {
+  return {
+    collection: 'creditNotes',
+    filters: [
+      ['customerId', '==', customerId],
+      ['currency', '==', currency],
+      ['hasUnappliedAmount', '==', true],
+    ],
+  };
 }

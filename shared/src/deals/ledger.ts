@@ -1,7 +1,7 @@
 import { subtractMoney, sumMoney } from '../money';
 import type { CreditNote, Payment, Receivable } from '../records/billing';
 import type { CurrencyCode, Decimal, IsoDate } from '../values';
-import { isPositiveDecimal, ZERO_AMOUNT } from './amounts';
+import { getAbsoluteAmount, isPositiveDecimal, ZERO_AMOUNT } from './amounts';
 import { getReceivableStatus } from './receivables';
 
 // Entries of one date are listed in this order, so that a debt precedes what settles it.
@@ -46,6 +46,8 @@ export interface CustomerBalance {
 }
 
 export interface CurrencyLedger extends CustomerBalance {
+  /** The day on which the ledger was built, which a cached copy keeps. */
+  statementDate: IsoDate;
   /** Oldest first. */
   entries: LedgerEntry[];
 }
@@ -148,6 +150,15 @@ export function buildCustomerLedgers(records: CustomerRecords, today: IsoDate): 
         runningBalance = sumMoney([runningBalance, posting.amount]);
         return { ...posting, runningBalance };
       });
-    return { ...balance, entries };
+    return { ...balance, statementDate: today, entries };
   });
+}
+
+/** The unsigned difference between a customer's debt and credit, and which of them is larger. */
+export function getNetBalance({ outstanding, credit }: CustomerBalance): {
+  amount: Decimal;
+  isInCredit: boolean;
+} {
+  const excessCredit = subtractMoney(credit, outstanding);
+  return { amount: getAbsoluteAmount(excessCredit), isInCredit: isPositiveDecimal(excessCredit) };
 }

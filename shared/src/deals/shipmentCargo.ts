@@ -1,24 +1,31 @@
 import Big from 'big.js';
 import { normalizeContainerNumber } from '../containerNumber';
 import { AppError } from '../errors';
-import { roundTonnes, sumMoney, sumTonnes } from '../money';
-import { calculateLineTotal } from '../pricing';
+import { roundTonnes } from '../money';
+import { isManager, type Viewer } from '../permissions';
+import { calculateLineTotal, sumLineTonnes, sumLineTotals } from '../pricing';
 import type { Contract } from '../records/contract';
+import type { QuoteLine } from '../records/quotation';
 import type { ContainerRow, Shipment, ShipmentLine } from '../records/shipment';
 import type { Decimal } from '../values';
-import { isPositiveDecimal } from './amounts';
-import { getToleranceRange, sumLineTonnes } from './contractProgress';
+import { formatWholeNumber, isPositiveDecimal } from './amounts';
+import { getToleranceRange, sumShipmentTonnes } from './contractProgress';
 import type { ShipmentInput } from './shipmentInput';
 
 /** A heavier load gives a warning and is not rejected. */
 export const USUAL_MAX_NET_KG = 29_000;
 
 type ContainerWeights = Pick<ContainerRow, 'grossKg' | 'tareKg'>;
-export type CargoInput = Pick<ShipmentInput, 'lineTonnes' | 'containers' | 'containerRows'>;
+type CargoInput = Pick<ShipmentInput, 'lineTonnes' | 'containers' | 'containerRows'>;
 export type Cargo = Pick<Shipment, 'lines' | 'tonnes' | 'value' | 'containers' | 'containerRows'>;
 
 export function calculateNetKg({ grossKg, tareKg }: ContainerWeights): number {
   return Number(grossKg) - Number(tareKg);
+}
+
+/** `28090` → `28,090 kg` */
+export function formatKilograms(weightKg: Decimal | number): string {
+  return `${formatWholeNumber(String(weightKg))} kg`;
 }
 
 function sumNetTonnes(rows: readonly ContainerWeights[]): Decimal {
@@ -59,8 +66,8 @@ export function buildCargo(contract: Pick<Contract, 'lines'>, input: CargoInput)
     lines,
     containerRows,
     containers: containerRows.length || Number(input.containers),
-    tonnes: sumTonnes(lines.map((line) => line.tonnes)),
-    value: sumMoney(lines.map((line) => calculateLineTotal(line.tonnes, line.unitPrice))),
+    tonnes: sumLineTonnes(lines),
+    value: sumLineTotals(convertToQuoteLines(lines)),
   };
 }
 
@@ -74,7 +81,9 @@ export function findToleranceExcess(
   previousLines: ShipmentLine[] = [],
 ): { grade: string; maxTonnes: Decimal } | undefined {
   for (const { lineIndex, grade, tonnes } of lines) {
-    const increase = new Big(tonnes).minus(sumLineTonnes([{ lines: previousLines }], lineIndex));
+    const increase = new Big(tonnes).minus(
+      sumShipmentTonnes([{ lines: previousLines }], lineIndex),
+    );
     const { max } = getToleranceRange(
       contract.lines[lineIndex]?.tonnes ?? '0',
       contract.terms.tolerancePercent,
@@ -84,4 +93,31 @@ export function findToleranceExcess(
     }
   }
   return undefined;
+}
+
+export function assertToleranceAllowed(
+  viewer: Viewer,
+  contract: Contract,
+  lines: ShipmentLine[],
+  previousLines?: ShipmentLine[],
+): void {
+  const excess = findToleranceExcess(contract, lines, previousLines);
+  if (excess && !isManager(viewer)) {
+    throw new AppError(
+      'tolerance-exceeded',
+      `Only a Manager can ship more than ${excess.maxTonnes} t of ${excess.grade}`,
+      excess,
+    );
+  }
+}
+
+/** Adds each line's total, for the tables that also show quotation and contract lines. */
+export function convertToQuoteLines(lines: readonly ShipmentLine[]): QuoteLine[] {
+  return lines.map(({ grade, tonnes, unitPrice }) => ({
+    grade,
+    tonnes,
+    unitPrice,
+    total: calculateLineTotal(tonnes, unitPrice),
+    lme: null,
+  }));
 }

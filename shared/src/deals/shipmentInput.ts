@@ -6,28 +6,28 @@ import {
   buildRequiredTextSchema,
   dateSchema,
 } from '../fieldSchemas';
+import { MAX_LINE_COUNT } from '../lineInput';
 import { buildCountSchema, buildOptionalSchema } from './optionalInput';
 
 export const MAX_CONTAINER_ROWS = 100;
 const MAX_CONTAINER_COUNT = 999;
 const MAX_WEIGHT_KG = 99_999;
-const MAX_LINE_COUNT = 200;
 
-const containerRowSchema = z
-  .object({
-    number: buildRequiredTextSchema(20).refine(
-      isValidContainerNumber,
-      'shipments.validation.containerNumber',
-    ),
-    seal: buildOptionalTextSchema(30),
-    lineIndex: buildCountSchema(MAX_LINE_COUNT),
-    grossKg: buildCountSchema(MAX_WEIGHT_KG),
-    tareKg: buildCountSchema(MAX_WEIGHT_KG),
-  })
+const containerWeightsSchema = z
+  .object({ grossKg: buildCountSchema(MAX_WEIGHT_KG), tareKg: buildCountSchema(MAX_WEIGHT_KG) })
   .refine((row) => Number(row.grossKg) > Number(row.tareKg), {
     path: ['tareKg'],
     error: 'shipments.validation.tareAboveGross',
   });
+
+const containerRowSchema = containerWeightsSchema.safeExtend({
+  number: buildRequiredTextSchema(20).refine(
+    isValidContainerNumber,
+    'shipments.validation.containerNumber',
+  ),
+  seal: buildOptionalTextSchema(30),
+  lineIndex: buildCountSchema(MAX_LINE_COUNT),
+});
 
 const containerRowsSchema = z
   .array(containerRowSchema)
@@ -71,4 +71,7 @@ export const shipmentInputSchema = z
   });
 
 export type ShipmentInput = z.infer<typeof shipmentInputSchema>;
-export type ContainerRowInput = z.infer<typeof containerRowSchema>;
+
+export function hasValidWeights(weights: z.infer<typeof containerWeightsSchema>): boolean {
+  return containerWeightsSchema.safeParse(weights).success;
+}

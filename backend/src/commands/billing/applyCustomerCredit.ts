@@ -1,9 +1,10 @@
 import type { ParsedInput } from '@tonnebook/shared/commands/index';
+import { buildUnappliedCreditQuery } from '@tonnebook/shared/deals/credit';
 import { assertWithinBalance } from '@tonnebook/shared/deals/receivables';
 import { AppError } from '@tonnebook/shared/errors';
 import { roundMoney, sumMoney } from '@tonnebook/shared/money';
 import type { MemberContext } from '../../services/context';
-import { allocateCreditNotes, listUnappliedCreditNotes } from '../../services/deals/creditNotes';
+import { allocateCreditNotes } from '../../services/deals/creditNotes';
 import { updateSettlement } from '../../services/deals/receivables';
 import { runOperation } from '../../services/operations';
 
@@ -20,9 +21,7 @@ export function applyCustomerCredit(
     assertWithinBalance(receivable, amount);
 
     const { customerId, currency } = receivable;
-    const notes = (await listUnappliedCreditNotes(transaction, customerId)).filter(
-      (note) => note.currency === currency,
-    );
+    const notes = await transaction.listRecords(buildUnappliedCreditQuery(customerId, currency));
     const credit = allocateCreditNotes(transaction, notes, receivable, amount);
     if (credit !== roundMoney(amount)) {
       throw new AppError(

@@ -1,8 +1,8 @@
 import type { CommandResult, ParsedInput } from '@tonnebook/shared/commands/index';
+import { buildUnappliedCreditQuery } from '@tonnebook/shared/deals/credit';
 import { calculateCustomerBalances } from '@tonnebook/shared/deals/ledger';
 import { UNPAID_RECEIVABLE_STATUSES } from '@tonnebook/shared/records/billing';
 import type { MemberContext } from '../../services/context';
-import { listUnappliedCreditNotes } from '../../services/deals/creditNotes';
 
 export async function getCustomerBalances(
   { records, member, today }: MemberContext,
@@ -17,7 +17,7 @@ export async function getCustomerBalances(
         ['status', 'in', UNPAID_RECEIVABLE_STATUSES],
       ],
     }),
-    listUnappliedCreditNotes(records, customerId),
+    records.listRecords(buildUnappliedCreditQuery(customerId)),
   ]);
   return calculateCustomerBalances({ receivables, creditNotes }, today);
 }

@@ -1,14 +1,11 @@
 import type { ParsedInput } from '@tonnebook/shared/commands/index';
 import { ZERO_AMOUNT } from '@tonnebook/shared/deals/amounts';
 import { deriveContractProgress } from '@tonnebook/shared/deals/contractProgress';
+import { assertToleranceAllowed } from '@tonnebook/shared/deals/shipmentCargo';
 import { getArrivalSortKey } from '@tonnebook/shared/deals/shipmentStatus';
 import type { MemberContext } from '../../services/context';
 import { assertContractNotClosed } from '../../services/deals/contracts';
-import {
-  assertToleranceAllowed,
-  buildShipmentDetails,
-  listContractShipments,
-} from '../../services/deals/shipments';
+import { buildShipmentDetails, listContractShipments } from '../../services/deals/shipments';
 import { runOperation } from '../../services/operations';
 
 export function createShipment(

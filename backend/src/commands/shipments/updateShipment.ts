@@ -1,15 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { ParsedInput } from '@tonnebook/shared/commands/index';
 import { deriveContractProgress } from '@tonnebook/shared/deals/contractProgress';
+import { assertToleranceAllowed } from '@tonnebook/shared/deals/shipmentCargo';
 import { getArrivalSortKey, hasReachedStatus } from '@tonnebook/shared/deals/shipmentStatus';
 import { AppError } from '@tonnebook/shared/errors';
 import type { MemberContext } from '../../services/context';
 import { assertContractNotClosed } from '../../services/deals/contracts';
-import {
-  assertToleranceAllowed,
-  buildShipmentDetails,
-  loadShipmentWithContract,
-} from '../../services/deals/shipments';
+import { buildShipmentDetails, loadShipmentWithContract } from '../../services/deals/shipments';
 import { runOperation } from '../../services/operations';
 import { assertCurrentVersion } from '../../services/recordMetadata';
 

@@ -4,7 +4,6 @@ import type { RecordFields } from '@tonnebook/shared/records/base';
 import type { CreditNote, Receivable } from '@tonnebook/shared/records/billing';
 import type { Decimal } from '@tonnebook/shared/values';
 import { allocateDocumentNumber } from '../documentNumbers';
-import type { RecordReader } from '../recordReader';
 import type { RecordTransaction } from '../recordTransaction';
 import { updateSettlement, type CalendarContext } from './receivables';
 
@@ -37,20 +36,6 @@ export async function issueCreditNote(
     credited: sumMoney([receivable.credited, allocatedAmount]),
   });
   return transaction.createRecord('creditNotes', changedNotes[0] ?? note, id);
-}
-
-/** The credit notes of a customer, in every currency, that hold customer credit. */
-export function listUnappliedCreditNotes(
-  records: RecordReader,
-  customerId: string,
-): Promise<CreditNote[]> {
-  return records.listRecords({
-    collection: 'creditNotes',
-    filters: [
-      ['customerId', '==', customerId],
-      ['hasUnappliedAmount', '==', true],
-    ],
-  });
 }
 
 /**

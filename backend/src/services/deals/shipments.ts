@@ -1,11 +1,10 @@
-import { buildCargo, findToleranceExcess, type Cargo } from '@tonnebook/shared/deals/shipmentCargo';
+import { buildCargo, type Cargo } from '@tonnebook/shared/deals/shipmentCargo';
 import type { ShipmentInput } from '@tonnebook/shared/deals/shipmentInput';
 import { getArrivalSortKey } from '@tonnebook/shared/deals/shipmentStatus';
 import { buildDocumentSearchTokens } from '@tonnebook/shared/documentSearch';
-import { AppError } from '@tonnebook/shared/errors';
-import { isManager, type Viewer } from '@tonnebook/shared/permissions';
+import type { Viewer } from '@tonnebook/shared/permissions';
 import type { Contract } from '@tonnebook/shared/records/contract';
-import type { Shipment, ShipmentLine } from '@tonnebook/shared/records/shipment';
+import type { Shipment } from '@tonnebook/shared/records/shipment';
 import type { RecordReader } from '../recordReader';
 import type { RecordTransaction } from '../recordTransaction';
 
@@ -56,22 +55,6 @@ export function buildShipmentDetails(contract: Contract, input: ShipmentInput): 
     [contract.customerName, vessel, blNumber, ...containerSpellings],
   );
   return { ...cargo, vessel, blNumber, etd, eta, searchTokens };
-}
-
-export function assertToleranceAllowed(
-  viewer: Viewer,
-  contract: Contract,
-  lines: ShipmentLine[],
-  previousLines?: ShipmentLine[],
-): void {
-  const excess = findToleranceExcess(contract, lines, previousLines);
-  if (excess && !isManager(viewer)) {
-    throw new AppError(
-      'tolerance-exceeded',
-      `Only a Manager can ship more than ${excess.maxTonnes} t of ${excess.grade}`,
-      excess,
-    );
-  }
 }
 
 /** Marks the shipments of a contract that is being cancelled or closed short. */

@@ -1,0 +1,31 @@
+import type { Customer } from '@tonnebook/shared/records/crm';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useToday } from '../../hooks/useClock';
+import { useCustomerLedgers } from '../../hooks/useReceivables';
+import { buildStatementDocument } from '../../services/deals/statementDocument';
+import { buildBuyerParty } from '../../services/pdf/parties';
+import RecordScreen from '../data/RecordScreen';
+import BuyerPdfScreen from '../deals/BuyerPdfScreen';
+
+type Props = { customer: Customer };
+
+export default function CustomerStatement({ customer }: Props): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  return (
+    <RecordScreen title={t('billing.pdf.statement')} query={useCustomerLedgers(customer.id)}>
+      {(ledgers) => (
+        <BuyerPdfScreen
+          document={buildStatementDocument(
+            ledgers,
+            buildBuyerParty(customer),
+            ledgers[0]?.statementDate ?? today,
+          )}
+          buyer={customer}
+          related={{ collection: 'customers', id: customer.id }}
+        />
+      )}
+    </RecordScreen>
+  );
+}

@@ -1,0 +1,42 @@
+import { isPositiveDecimal } from '@tonnebook/shared/deals/amounts';
+import { getReceivableStatus } from '@tonnebook/shared/deals/receivables';
+import { formatMoney } from '@tonnebook/shared/format';
+import type { Receivable } from '@tonnebook/shared/records/billing';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useToday } from '../../hooks/useClock';
+import DealSummaryCard from '../deals/DealSummaryCard';
+import SegmentedBar from '../ui/SegmentedBar';
+import StatusBadge from '../ui/StatusBadge';
+
+type Props = { receivable: Receivable };
+
+export default function ReceivableSummary({ receivable }: Props): ReactElement {
+  const { t } = useTranslation();
+  const status = getReceivableStatus(receivable, useToday());
+  const { amount, balance, paid, credited, currency, dueDate, voidDate } = receivable;
+  const isUnpaid = isPositiveDecimal(balance);
+  const closedCaption = voidDate
+    ? t('billing.detail.voided', { date: voidDate })
+    : t('billing.detail.settled');
+  return (
+    <DealSummaryCard
+      title={receivable.customerName}
+      badge={<StatusBadge status={status} />}
+      amount={formatMoney(isUnpaid ? balance : amount, currency)}
+      caption={
+        isUnpaid ? t('billing.detail.balanceSummary', { currency, amount, dueDate }) : closedCaption
+      }
+    >
+      {!voidDate && (
+        <SegmentedBar
+          segments={[
+            { value: Number(paid), tone: 'primary' },
+            { value: Number(credited), tone: 'violet' },
+          ]}
+          total={Number(amount)}
+        />
+      )}
+    </DealSummaryCard>
+  );
+}

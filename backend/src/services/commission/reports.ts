@@ -21,8 +21,6 @@ import { RecordTransaction } from '../recordTransaction';
 import { loadMonthLines } from './monthLines';
 import { listByShipmentIds, loadCommissionScope, type CommissionScope } from './scope';
 
-const FORMER_MEMBER_NAME = 'Former user';
-
 interface ReportScope extends CommissionScope {
   today: IsoDate;
   getTraderName(traderId: string): string;
@@ -48,11 +46,11 @@ export function readCommission<Result>(
       const [scope, members] = await Promise.all([
         loadCommissionScope(records, traderId),
         traderId
-          ? Promise.all([records.findRecord('members', traderId)])
+          ? Promise.all([records.getRecord('members', traderId)])
           : records.listRecords({ collection: 'members' }),
       ]);
-      const names = new Map(members.map((member) => [member?.id, member?.name]));
-      const getTraderName = (id: string): string => names.get(id) ?? FORMER_MEMBER_NAME;
+      const names = new Map(members.map((member) => [member.id, member.name]));
+      const getTraderName = (id: string): string => names.get(id) ?? '';
       return callback({ ...scope, today: context.today, getTraderName });
     },
     { readOnly: true },

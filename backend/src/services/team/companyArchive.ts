@@ -29,7 +29,7 @@ async function listExportedCollections(tenantId: string): Promise<CollectionRefe
 function serializeDocument(snapshot: DocumentSnapshot): string {
   return JSON.stringify({ id: snapshot.id, ...snapshot.data() }, (fieldName, value: unknown) => {
     if (DERIVED_FIELDS.includes(fieldName)) return undefined;
-    return value instanceof Timestamp ? value.toDate() : value;
+    return value instanceof Timestamp ? value.toDate().toISOString() : value;
   });
 }
 

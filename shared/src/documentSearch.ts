@@ -14,14 +14,15 @@ export function buildDocumentSearchTokens(
   return buildSearchTokens([...documentNumbers.flatMap(listNumberSpellings), ...texts]);
 }
 
-type DocumentCollection = 'quotations' | 'contracts' | 'shipments' | 'receivables';
+type DocumentCollection =
+  'leads' | 'customers' | 'quotations' | 'contracts' | 'shipments' | 'receivables';
 
 /** The records of `collection` that match any given `status` and `searchToken`, newest first. */
 export function buildDocumentsQuery<Name extends DocumentCollection>(
   collection: Name,
   { status, searchToken }: { status?: string; searchToken?: string } = {},
 ): QueryDefinition<Name> {
-  // TypeScript cannot resolve the field names of a generic collection; all four have these fields.
+  // TypeScript cannot resolve the field names of a generic collection.
   return {
     collection,
     filters: [

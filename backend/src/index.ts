@@ -17,7 +17,14 @@ export const executeCommand = onCall(
 );
 
 export const pages = onRequest(
-  { memory: '1GiB', concurrency: 10, timeoutSeconds: 120, invoker: 'public', secrets: SECRETS },
+  {
+    memory: '1GiB',
+    concurrency: 10,
+    maxInstances: 20,
+    timeoutSeconds: 120,
+    invoker: 'public',
+    secrets: SECRETS,
+  },
   handlePageRequest,
 );
 

@@ -34,6 +34,24 @@ test.describe('sign-up', { tag: '@deal-flow' }, () => {
     await captureScreen(page, 'session/more');
   });
 
+  test('opens a Dashboard with zero cards and the first-lead prompt', async ({ page }) => {
+    await fillSignUpForm(page);
+
+    await getButton(page, 'Create company').click();
+
+    for (const cardName of [
+      'Leads: 0',
+      'Deals won: 0',
+      'Conversion rate: –',
+      'Deal value: AED 0',
+    ]) {
+      await expect(getButton(page, cardName)).toBeVisible();
+    }
+    await expect(getText(page, 'No leads yet – add your first lead')).toBeVisible();
+    await expect(getText(page, '0 of 4 done')).toBeVisible();
+    await captureScreen(page, 'dashboard/empty');
+  });
+
   test('requires a password of 10 characters', async ({ page }) => {
     await fillSignUpForm(page, '123456789');
 

@@ -3,6 +3,7 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import NotificationRuntime from '../../components/notifications/NotificationRuntime';
+import ListPrefetcher from '../../components/offline/ListPrefetcher';
 import OtpHost from '../../components/session/OtpHost';
 import ConfirmationHost from '../../components/ui/ConfirmationHost';
 import { SessionContext, useSessionController } from '../../contexts/SessionContext';
@@ -20,6 +21,7 @@ export default function SignedInLayout(): ReactElement | null {
       <PortalProvider>
         <Stack screenOptions={stackOptions} />
         <NotificationRuntime />
+        <ListPrefetcher />
         <ConfirmationHost />
         <OtpHost />
       </PortalProvider>

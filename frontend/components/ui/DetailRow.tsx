@@ -22,5 +22,5 @@ export default function DetailRow({ label, value }: Props): ReactElement {
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-start', paddingVertical: SPACING.md },
   label: { maxWidth: '50%' },
-  value: { flex: 1 },
+  value: { flex: 1, minWidth: 0 },
 });

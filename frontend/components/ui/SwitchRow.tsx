@@ -4,6 +4,9 @@ import { LIGHT_THEME } from '../../constants/theme';
 import { useTheme } from '../../contexts/ThemeContext';
 import ListRow from './ListRow';
 
+// react-native-web has a separate property for the thumb of a switch that is on.
+const THUMB_COLORS = { thumbColor: LIGHT_THEME.sheet, activeThumbColor: LIGHT_THEME.sheet };
+
 type Props = {
   label: string;
   description?: string;
@@ -33,7 +36,7 @@ export default function SwitchRow({
           value={value}
           onValueChange={onChange}
           disabled={isDisabled}
-          thumbColor={LIGHT_THEME.sheet}
+          {...THUMB_COLORS}
           trackColor={{ true: tones.primary.fill, false: LIGHT_THEME.tones.neutral.fill }}
         />
       }

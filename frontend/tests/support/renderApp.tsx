@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { act, renderRouter } from 'expo-router/testing-library';
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { ServicesContext } from '../../contexts/ServicesContext';
 import { storeProfile } from '../../services/session/storedProfile';
 import { hideToast } from '../../services/toast';
@@ -22,6 +22,11 @@ interface RenderOptions {
 /** Lets pending promises and the timers within `durationMs` run. `renderRouter` installs fake timers. */
 export async function advanceTime(durationMs = 50) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+export async function pressButton(name: string | RegExp) {
+  fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
+  await advanceTime();
 }
 
 /** Renders the real routes at `initialUrl` with fake services, and returns those services. */

@@ -45,7 +45,7 @@ const HERMES_MISSING_PROPERTIES = [
 ];
 
 module.exports = defineConfig([
-  globalIgnores(['**/dist', '**/.expo', '.runtime', 'backend/functions/lib', 'test-results']),
+  globalIgnores(['**/dist', '**/.expo', 'tmp', 'backend/functions/lib', 'test-results']),
   expoConfig,
   {
     settings: {

@@ -3,7 +3,8 @@ import { getPorts, LOOPBACK_HOST, PROJECT_ID, type Ports } from './addresses';
 
 export const REPOSITORY_DIRECTORY = path.resolve(__dirname, '../..');
 export const DEV_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'dev');
-export const RUNTIME_DIRECTORY = path.join(REPOSITORY_DIRECTORY, '.runtime');
+/** The Functions emulator does not watch a path that contains a hidden directory. */
+export const RUNTIME_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'tmp');
 
 type Environment = Record<string, string>;
 

@@ -81,3 +81,20 @@ export async function confirmWithOtp(
     .getByLabel('One-time code')
     .fill(await waitForOtpCode(member.email, previousEmails.length));
 }
+
+export async function chooseMenuAction(page: Page, name: string | RegExp) {
+  await getButton(page, 'More actions').click();
+  await getButton(getTopSheet(page), name).click();
+}
+
+/** Fills the last field with each label of `values`. */
+export async function fillFields(page: Page, values: Record<string, string>) {
+  for (const [label, text] of Object.entries(values))
+    await getTextField(page, label).last().fill(text);
+}
+
+/** Presses a button of the top sheet and waits until every sheet has closed. */
+export async function submitSheet(page: Page, buttonName: string | RegExp) {
+  await getButton(getTopSheet(page), buttonName).click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+}

@@ -22,7 +22,7 @@ export async function seedCompany({ admin }: DemoCompany): Promise<void> {
     taxId: '100000000000003',
     documentFooter: 'trade@gulfmetals.example · +971 6 555 0142 · gulfmetals.example',
   };
-  await callCommand(admin, 'updateCompanySettings', { changes, previousValues: {} }, { now });
+  await callCommand(admin, 'updateCompanySettings', { changes, previousValues: [] }, { now });
 
   const bankDetails = {
     bankName: 'Corniche Commercial Bank',

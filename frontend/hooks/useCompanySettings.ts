@@ -22,9 +22,13 @@ export function useCompanySettingsForm(onSaved: () => void): AppForm<CompanySett
       const baseline = getCompanySettings(
         version === initialTenant.version ? initialTenant : tenant,
       );
-      const previousValues = Object.fromEntries(
-        Object.entries(baseline).filter(([fieldName]) => fieldName in changes),
-      );
+      const previousValues = companySettingsSchema
+        .keyof()
+        .options.filter((fieldName) => fieldName in changes)
+        .map((fieldName): [keyof CompanySettings, string | null] => [
+          fieldName,
+          baseline[fieldName],
+        ]);
       return {
         ...buildCommandWrite(
           { collection: 'tenants', recordId: tenant.id, label: t('company.writeLabel') },

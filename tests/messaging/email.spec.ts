@@ -63,7 +63,7 @@ test.describe('email', { tag: '@team' }, () => {
     const lead = await insertLead(tenant.admin, { email: generateEmailAddress('rahul') });
     await patchRecord(tenant.admin, 'members', tenant.admin.id, { isEmailVerified: false });
     await signInAs(page, tenant.admin, `/leads/${lead.id}`);
-    await getButton(page, /^Email/).click();
+    await getButton(page, 'Email').click();
     await getTextField(page, 'Subject').fill('Zorba for March');
     await getTextField(page, 'Message').fill(BODY);
     await captureScreen(page, 'messaging/composer');

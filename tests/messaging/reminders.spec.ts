@@ -39,7 +39,7 @@ test.describe('reminders', { tag: '@crm' }, () => {
     const token = await attachPhone(tenant.trader);
     await signInAs(page, tenant.trader, '/tasks');
     await getButton(page, 'Add task').first().click();
-    await getTextField(page, 'Task').fill('Call Rahul about Zorba');
+    await getTextField(page, 'What needs doing').fill('Call Rahul about Zorba');
     const dueAt = Math.round(Date.now() / MINUTE_MS + 1) * MINUTE_MS;
     await fillDateField(page, 'Due date', new Date(dueAt).toISOString().slice(0, 10));
     await fillDateField(page, 'Time', new Date(dueAt).toISOString().slice(11, 16));

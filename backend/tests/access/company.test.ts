@@ -10,7 +10,7 @@ describeCommandAccess(companyCommands, {
   updateCompanySettings: {
     allowedRoles: ['Admin'],
     takesRecordId: false,
-    prepareInput: () => ({ changes: { taxId: '100200300' }, previousValues: {} }),
+    prepareInput: () => ({ changes: { taxId: '100200300' }, previousValues: [] }),
   },
   updateBankDetails: {
     allowedRoles: ['Admin'],

@@ -1,11 +1,11 @@
 import { MINUTE_MS } from '@tonnebook/shared/dates';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { callCommand } from '../../../dev/fixtures/commands';
+import { requestPage } from '../../../dev/fixtures/pages';
 import { patchRecord } from '../../../dev/fixtures/records';
 import { createTestTenant, type TestTenant } from '../../../dev/fixtures/testTenant';
 import { storeMedia } from '../../src/services/media/mediaFiles';
 import { getPublicMediaUrl, signMediaUrl } from '../../src/services/media/mediaUrls';
-import { requestPage } from '../support/pages';
 import { buildPdf, insertOfferWithPhoto, putImage } from './mediaFixtures';
 
 let tenant: TestTenant;

@@ -3,11 +3,11 @@ import { MAX_MEDIA_BYTES } from '@tonnebook/shared/media';
 import { beforeAll, describe, expect, it, vi } from 'vitest';
 import { createDeviceMediaStore } from '../../../dev/fakes/deviceMediaStore';
 import { callCommand } from '../../../dev/fixtures/commands';
+import { requestPage } from '../../../dev/fixtures/pages';
 import { createTestTenant } from '../../../dev/fixtures/testTenant';
 import { browserLocalFiles } from '../../../frontend/services/browser/localFiles';
 import { createMediaStore, type MediaStore } from '../../../frontend/services/media/mediaStore';
 import { FakeStorage } from '../../../frontend/tests/support/FakeStorage';
-import { requestPage } from '../support/pages';
 import { buildJpeg, buildPdf, buildPng } from './mediaFixtures';
 
 const IMPLEMENTATIONS = [

@@ -16,7 +16,10 @@ beforeEach(async () => {
 });
 
 function updateSettings(changes, previousValues = {}) {
-  return callCommand(tenant.admin, 'updateCompanySettings', { changes, previousValues });
+  return callCommand(tenant.admin, 'updateCompanySettings', {
+    changes,
+    previousValues: Object.entries(previousValues),
+  });
 }
 
 function getTenant() {

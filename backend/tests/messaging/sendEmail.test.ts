@@ -35,13 +35,15 @@ describe('sendComposedEmail', () => {
 
     const received = await waitForEmail(email.to);
     expect(received.from).toEqual([{ name: 'Gulf Metals FZE', address: 'mail@tonnebook.example' }]);
-    expect(JSON.stringify(received.headers['reply-to'])).toContain(tenant.trader.email);
+    expect(received).toMatchObject({
+      replyTo: [{ name: 'Omar Haddad', address: tenant.trader.email }],
+    });
   });
 
   it('brands the HTML and text parts', async () => {
     const logoUrl = await putImage(tenant.admin, 'logo', tenant.tenantId);
     const changes = { logoUrl, accentColor: '#9A3412', legalName: 'Gulf Metals Trading FZE' };
-    await callCommand(tenant.admin, 'updateCompanySettings', { changes, previousValues: {} });
+    await callCommand(tenant.admin, 'updateCompanySettings', { changes, previousValues: [] });
 
     await sendAsTrader();
 

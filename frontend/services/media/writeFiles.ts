@@ -6,7 +6,7 @@ import type { MediaStore } from './mediaStore';
 const IMAGE_FIELD_NAMES: Record<ImageKind, string> = { logo: 'logoUrl', offerPhoto: 'photos' };
 
 export type WriteFiles =
-  /** The payload's `logoUrl` or `photos` can hold local URIs. `previousUrls` is its stored value. */
+  /** The payload's one `logoUrl` or `photos` field can hold local URIs. It replaces `previousUrls`. */
   | { kind: ImageKind; previousUrls: string[] }
   /** The content of the payload's `base64` field. */
   | { kind: 'attachment'; localUri: string };

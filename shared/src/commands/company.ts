@@ -64,7 +64,7 @@ export const companyCommands = {
     access: ADMIN_ROLES,
     input: z.object({
       changes: companySettingsSchema.extend({ logoUrl: mediaUrlSchema.nullable() }).partial(),
-      previousValues: z.partialRecord(companySettingsSchema.keyof(), z.string().nullable()),
+      previousValues: z.array(z.tuple([companySettingsSchema.keyof(), z.string().nullable()])),
     }),
     result: declareResult<null>(),
   }),

@@ -13,7 +13,8 @@ export type MessagingErrorCode =
   | 'attachment-too-large'
   | 'attachment-unsupported';
 
-export const MAX_ATTACHMENT_BYTES = 5 * MEGABYTE;
+/** The email is stored in its log's transaction, and the Firestore emulator commits at most 4 MiB. */
+export const MAX_ATTACHMENT_BYTES = 3 * MEGABYTE;
 
 export type EmailOutcome = Pick<EmailLog, 'id' | 'status'>;
 

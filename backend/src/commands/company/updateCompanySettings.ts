@@ -12,8 +12,8 @@ export function updateCompanySettings(
     const tenant = await transaction.getRecord('tenants', context.tenantId);
     const current = getCompanySettings(tenant);
     // Bank details and the first contract also raise the tenant's version, so staleness is per field.
-    for (const [fieldName, previousValue] of Object.entries(previousValues)) {
-      if (Reflect.get(current, fieldName) !== previousValue)
+    for (const [fieldName, previousValue] of previousValues) {
+      if (current[fieldName] !== previousValue)
         throw new AppError('stale-version', `${fieldName} changed after the edit started`);
     }
 

@@ -1,5 +1,6 @@
 /** Holds an unsent email for retry. It can contain a link token, so it is encrypted. */
 import { createCipheriv, createDecipheriv, hkdfSync, randomBytes } from 'node:crypto';
+import { gunzipSync, gzipSync } from 'node:zlib';
 import { buildChunkWrites, listChunkReferences, readChunks } from '../fileChunks';
 import type { RecordTransaction } from '../recordTransaction';
 import { MEDIA_SIGNING_KEY } from '../settings';
@@ -29,7 +30,7 @@ export function storeOutboxEmail(
   const cipher = createCipheriv(CIPHER, deriveKey(emailId), iv);
   const bytes = Buffer.concat([
     iv,
-    cipher.update(JSON.stringify(email)),
+    cipher.update(gzipSync(JSON.stringify(email))),
     cipher.final(),
     cipher.getAuthTag(),
   ]);
@@ -50,7 +51,7 @@ export async function readOutboxEmail(
     const decipher = createDecipheriv(CIPHER, deriveKey(emailId), bytes.subarray(0, IV_BYTES));
     decipher.setAuthTag(bytes.subarray(-TAG_BYTES));
     const plaintext = [decipher.update(bytes.subarray(IV_BYTES, -TAG_BYTES)), decipher.final()];
-    return JSON.parse(Buffer.concat(plaintext).toString()) as RenderedEmail;
+    return JSON.parse(gunzipSync(Buffer.concat(plaintext)).toString()) as RenderedEmail;
   } catch {
     return undefined;
   }

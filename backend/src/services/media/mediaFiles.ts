@@ -125,11 +125,11 @@ export async function scheduleUsageCheck(
 
 export async function deleteMedia({ tenantId, id, byteCount }: StoredMedia): Promise<void> {
   const reference = getMediaReference(tenantId, id);
-  const chunkReferences = await listChunkReferences(tenantId, id);
+  // Deleted documents count towards a commit's size limit too.
+  await Promise.all((await listChunkReferences(tenantId, id)).map((chunk) => chunk.delete()));
   await firestore.runTransaction(async (transaction) => {
     if (!(await transaction.get(reference)).exists) return;
-    for (const documentReference of [reference, ...chunkReferences])
-      transaction.delete(documentReference);
+    transaction.delete(reference);
     transaction.update(getMediaUsageReference(tenantId), {
       byteCount: FieldValue.increment(-byteCount),
     });

@@ -1,16 +1,11 @@
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
-import { advanceTime, renderApp } from '../../support/renderApp';
+import { advanceTime, pressButton, renderApp } from '../../support/renderApp';
 
 const PNG_BASE64 = 'iVBORw0KGgoA';
 
 jest.mock('../../../services/media/pickImages', () => ({
   pickImages: async () => ['data:image/png;base64,iVBORw0KGgoA'],
 }));
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
-}
 
 it('shows unsaved text in the letterhead preview', async () => {
   await renderApp('/branding');
@@ -41,7 +36,20 @@ it('uploads a logo that was saved offline once the phone reconnects', async () =
     mimeType: 'image/png',
     base64: PNG_BASE64,
   });
-  expect(previousValues).toEqual({ logoUrl: null });
+  expect(previousValues).toEqual([['logoUrl', null]]);
+});
+
+it('deletes the stored file of a removed logo', async () => {
+  const services = await renderApp('/branding', {
+    tenant: { logoUrl: 'stored-logo' },
+    commands: { updateCompanySettings: () => null },
+  });
+  const removeFile = jest.spyOn(services.media, 'remove');
+
+  await pressButton('Remove logo');
+  await pressButton('Save branding');
+
+  expect(removeFile).toHaveBeenCalledWith('stored-logo');
 });
 
 it('disables a locked base currency', async () => {

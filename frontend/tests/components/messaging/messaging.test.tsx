@@ -1,17 +1,12 @@
 import { DAY_MS, HOUR_MS } from '@tonnebook/shared/dates';
 import { AppError } from '@tonnebook/shared/errors';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 import { buildLead, CURRENT_USER_ID } from '../../support/builders';
-import { advanceTime, renderApp } from '../../support/renderApp';
+import { advanceTime, pressButton, renderApp } from '../../support/renderApp';
 
 const PUSH_TOKEN = 'ExponentPushToken[phone]';
 const lead = buildLead({ id: 'lead-1' });
 const leadLink = { collection: 'leads', id: lead.id };
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
-}
 
 function buildEmailLog(overrides = {}) {
   return {

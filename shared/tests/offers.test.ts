@@ -57,7 +57,8 @@ describe('offer records', () => {
 describe('offer formatting', () => {
   it.each([
     ['1000', '1,000 t'],
-    ['24.38', '24.380 t'],
+    ['24.38', '24.38 t'],
+    ['100.005', '100.005 t'],
   ])('formats %s tonnes as %s', (tonnes, expected) => {
     expect(formatOfferTonnes({ tonnes })).toBe(expected);
   });

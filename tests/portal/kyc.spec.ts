@@ -69,7 +69,7 @@ test.describe('KYC', { tag: '@portal' }, () => {
     await submitForm(buyerPage);
     await captureScreen(buyerPage, 'portal/public-kyc-submitted');
 
-    await expect(getText(page, /^Submitted on/)).toBeVisible();
+    await expect(getText(page, 'Submitted for review')).toBeVisible();
     await captureScreen(page, 'portal/kyc-section-submitted');
     await getButton(page, 'Review submission').click();
     await expect(getText(page, DEFAULT_KYC_DETAILS.taxId)).toBeVisible();
@@ -83,7 +83,7 @@ test.describe('KYC', { tag: '@portal' }, () => {
     await getButton(page, 'Back').click();
     await getButton(page, 'Approve').click();
 
-    await expect(getText(page, /^Approved by Daniel Okoro/)).toBeVisible();
+    await expect(getText(page, /^By Daniel Okoro on/)).toBeVisible();
     await captureScreen(page, 'portal/kyc-section-approved');
     await expect
       .poll(() => tenant.records.listRecords({ collection: 'auditEntries' }))

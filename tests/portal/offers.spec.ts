@@ -114,9 +114,11 @@ test.describe('offers', { tag: '@portal' }, () => {
       description: 'Loose in 40 ft containers.',
     });
     await signInAs(page, trader, '/offers');
-    await expect(getButton(page, /Zorba 95/).locator('img')).toHaveJSProperty('naturalWidth', 1024);
+    for (const grade of [/Zorba/, /Honey/])
+      await expect(getButton(page, grade).locator('img')).toHaveJSProperty('naturalWidth', 1024);
     await captureScreen(page, 'portal/offers');
     await getButton(page, /Zorba 95/).click();
+    await expect(page.getByRole('img', { name: 'Photo 1 of 2' })).toBeVisible();
     await expect(getText(page, 'Jamnagar Alloys')).toBeVisible();
     await expect(getText(page, 'Öz Metal')).toBeHidden();
     await captureScreen(page, 'portal/offer');

@@ -2,9 +2,12 @@ import { formatDocumentSummary } from '@tonnebook/shared/portal/kyc';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../constants/theme';
 import { useKycSubmission } from '../../hooks/useKyc';
 import { PDF_MIME_TYPE } from '../../services/files';
-import DetailRow from '../ui/DetailRow';
+import AppText from '../ui/AppText';
+import Column from '../ui/Column';
 import IconCircle from '../ui/IconCircle';
 import ListRow from '../ui/ListRow';
 import RowGroup from '../ui/RowGroup';
@@ -24,11 +27,14 @@ export default function KycSubmissionDetails({ customerId }: Props): ReactElemen
           <SectionTitle title={t('portal.kyc.review.details')} />
           <RowGroup>
             {FIELD_NAMES.map((fieldName) => (
-              <DetailRow
-                key={fieldName}
-                label={t(`portal.kyc.fields.${fieldName}`)}
-                value={details[fieldName]}
-              />
+              <Column key={fieldName} style={styles.field}>
+                <AppText variant="caption" color="muted">
+                  {t(`portal.kyc.fields.${fieldName}`)}
+                </AppText>
+                <AppText variant="bodyStrong" selectable>
+                  {details[fieldName]}
+                </AppText>
+              </Column>
             ))}
           </RowGroup>
           <SectionTitle title={t('portal.kyc.review.documents')} />
@@ -57,3 +63,5 @@ export default function KycSubmissionDetails({ customerId }: Props): ReactElemen
     </KycQueryView>
   );
 }
+
+const styles = StyleSheet.create({ field: { paddingVertical: SPACING.md } });

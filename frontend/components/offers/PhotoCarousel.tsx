@@ -6,6 +6,8 @@ import { useStyles } from '../../contexts/ThemeContext';
 import MediaImage from '../media/MediaImage';
 import PhotoCaption from './PhotoCaption';
 
+const ASPECT_RATIO = 16 / 10;
+
 type Props = { photos: string[] };
 
 export default function PhotoCarousel({ photos }: Props): ReactElement {
@@ -26,13 +28,12 @@ export default function PhotoCarousel({ photos }: Props): ReactElement {
         onScroll={(event) => setVisibleIndex(Math.round(event.nativeEvent.contentOffset.x / width))}
       >
         {photos.map((url, index) => (
-          <View key={url} style={{ width }}>
-            <MediaImage
-              url={url}
-              label={t('portal.photos.position', { position: index + 1, total })}
-              style={StyleSheet.absoluteFill}
-            />
-          </View>
+          <MediaImage
+            key={url}
+            url={url}
+            label={t('portal.photos.position', { position: index + 1, total })}
+            style={{ width, height: width / ASPECT_RATIO }}
+          />
         ))}
       </ScrollView>
       {total > 1 && (
@@ -45,7 +46,7 @@ export default function PhotoCarousel({ photos }: Props): ReactElement {
 const createStyles = (theme: Theme) =>
   StyleSheet.create({
     frame: {
-      aspectRatio: 16 / 10,
+      aspectRatio: ASPECT_RATIO,
       overflow: 'hidden',
       marginBottom: SPACING.xs,
       borderRadius: RADII.card,

@@ -110,13 +110,13 @@ export const portal = {
         title: 'Not verified yet',
         message: 'The customer fills in a short form. No account is needed.',
       },
-      Sent: { title: 'Waiting for the customer', message: 'The link works until {{time}}.' },
+      Sent: { title: 'Link sent', message: 'It works until {{time}}.' },
       Expired: { title: 'The link has expired', message: 'It stopped working on {{time}}.' },
-      Submitted: { title: 'Waiting for review', message: 'Submitted on {{time}}.' },
-      Approved: { title: 'Verified', message: 'Approved by {{reviewer}} on {{time}}.' },
+      Submitted: { title: 'Submitted for review', message: 'Received on {{time}}.' },
+      Approved: { title: 'Approved', message: 'By {{reviewer}} on {{time}}.' },
       Rejected: {
-        title: 'Waiting for corrections',
-        message: 'Rejected by {{reviewer}}. The new link works until {{time}}.',
+        title: 'Rejected',
+        message: 'By {{reviewer}}. The new link works until {{time}}.',
       },
     },
     resend: {
@@ -169,7 +169,7 @@ export const portal = {
     approve: { action: 'Approve', done: 'KYC approved', writeLabel: 'Approve KYC · {{company}}' },
     reject: {
       action: 'Reject',
-      title: 'Reject {{company}}’s KYC?',
+      title: 'Reject KYC for {{company}}?',
       reason: 'Reason',
       placeholder: 'Say what they need to correct',
       emailHint: 'We email this reason to {{email}} with a new link.',

@@ -57,9 +57,9 @@ export function buildOfferPatch(
   return pickChangedFields(offer, { ...otherChanges, price: price === '' ? null : price });
 }
 
-/** `'1250'` → `1,250 t` and `'24.38'` → `24.380 t` */
+/** `'1250'` → `1,250 t` and `'24.38'` → `24.38 t` */
 export function formatOfferTonnes({ tonnes }: Pick<MaterialOffer, 'tonnes'>): string {
-  return formatTonnes(tonnes).replace('.000', '');
+  return formatTonnes(tonnes).replace(/\.?0{1,3} /, ' ');
 }
 
 /** Returns `USD 2,150.00/t`, or `undefined` when the price is on request. */

@@ -25,7 +25,7 @@ export const KYC_FIELDS: readonly (FormField & { name: keyof KycDetails })[] = [
   {
     name: 'bankName',
     label: 'Bank name',
-    hint: 'The bank that you pay from. No account number is needed.',
+    hint: 'No account number is needed.',
     maxLength: 120,
   },
 ];

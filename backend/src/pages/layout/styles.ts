@@ -22,7 +22,7 @@ ul,ol{padding:0;list-style:none}
 svg{flex:none;width:20px;height:20px;fill:none;stroke:currentColor;stroke-width:1.75;stroke-linecap:round;stroke-linejoin:round}
 :focus-visible{outline:2px solid var(--accent);outline-offset:2px}
 .brand{display:flex;align-items:center;gap:12px;color:inherit;font-size:1.125rem;font-weight:700;line-height:1.2;text-decoration:none}
-.brand img{flex:none;height:44px;max-width:140px;padding:4px;border-radius:12px;background:#FFF;object-fit:contain}
+.brand img{flex:none;height:44px;max-width:min(140px,28vw);padding:4px;border-radius:12px;background:#FFF;object-fit:contain}
 .monogram{display:grid;flex:none;place-items:center;width:44px;height:44px;border-radius:12px;background:var(--accent);color:var(--on-accent);font-size:1rem}
 .stack{display:flex;flex-direction:column;gap:16px}
 .stack.tight{gap:8px}
@@ -41,6 +41,7 @@ a:active,button:active,.button:disabled{opacity:.65}
 .field{display:flex;flex-direction:column;gap:4px}
 .field label{color:var(--muted);font-size:.8125rem;font-weight:600}
 .field input,.field textarea{width:100%;min-height:48px;padding:11px 12px;border:1px solid var(--border);border-radius:12px;background:var(--input);color:inherit;font:inherit;resize:vertical}
+.field :focus-visible{outline-offset:-1px}
 .field [aria-invalid=true]{border-color:var(--danger)}
 .error{color:var(--danger);font-size:.8125rem;font-weight:600}
 .message{align-items:center;margin-top:24px;padding:32px 24px;text-align:center}

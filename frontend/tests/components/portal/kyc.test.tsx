@@ -1,7 +1,7 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { Linking, Platform, Share } from 'react-native';
 import { buildLead } from '../../support/builders';
-import { advanceTime, renderApp } from '../../support/renderApp';
+import { advanceTime, pressButton, renderApp } from '../../support/renderApp';
 
 const KYC_URL = 'https://pages.test.example/kyc/token';
 const SIGNED_URL = 'https://pages.test.example/media/file?signature=secret';
@@ -33,11 +33,6 @@ function renderKyc(url: string, kycState: object, options = {}) {
   });
 }
 
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await advanceTime();
-}
-
 describe("a customer's KYC section", () => {
   it("offers the phone's share menu for a new link", async () => {
     const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
@@ -53,7 +48,7 @@ describe("a customer's KYC section", () => {
   it('gives a Trader no action on a submission', async () => {
     await renderKyc('/customers/customer-1', SUBMITTED, { member: { role: 'Trader' } });
 
-    await screen.findByText('Waiting for review');
+    await screen.findByText('Submitted for review');
 
     expect(screen.queryByRole('button', { name: /submission|KYC link/ })).toBeNull();
   });

@@ -3,7 +3,7 @@ import { launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-pic
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { Linking, Share } from 'react-native';
 import { buildLead, buildRecord, CURRENT_USER_ID } from '../../support/builders';
-import { advanceTime, renderApp } from '../../support/renderApp';
+import { advanceTime, pressButton, renderApp } from '../../support/renderApp';
 
 jest.mock('expo-image-picker', () => ({
   launchCameraAsync: jest.fn(),
@@ -51,11 +51,6 @@ function renderOffers(url: string, overrides = {}, leads: object[] = []) {
       deleteOffer: () => null,
     },
   });
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await advanceTime();
 }
 
 describe('the offers list', () => {

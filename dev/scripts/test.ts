@@ -9,7 +9,7 @@ import {
 } from '../indexes/indexCheck';
 import { INDEX_USAGE_DIRECTORY, recordIndexUsage } from '../indexes/indexUsage';
 import { LOOPBACK_HOST, PROJECT_ID } from '../stack/addresses';
-import { RUNTIME_DIRECTORY } from '../stack/environment';
+import { buildBackendEnvironment, RUNTIME_DIRECTORY } from '../stack/environment';
 import { assertProgramRuns, getChromiumPath, LaunchError } from '../stack/prerequisites';
 import { exitLauncher, runLauncher, runProcess } from '../stack/processes';
 import { startStack } from '../stack/startStack';
@@ -52,6 +52,12 @@ runLauncher(async () => {
     });
   }
   if (webDirectory) {
+    await runProcess({
+      name: 'The seed',
+      command: 'tsx',
+      args: ['dev/scripts/seed.ts'],
+      environment: buildBackendEnvironment(),
+    });
     await serveWebApp(webDirectory);
     await runProcess({ name: 'Playwright', command: 'playwright', args: ['test', ...runnerArgs] });
     await recordIndexUsage(PROJECT_ID);

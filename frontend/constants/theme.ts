@@ -71,6 +71,7 @@ export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as cons
 export const RADII = { control: 12, card: 16, sheet: 24, pill: 999 } as const;
 export const MIN_TOUCH_SIZE = 44;
 export const CONTROL_HEIGHT = 48;
+export const NARROW_SCREEN_WIDTH = 370;
 /** Keeps content readable on tablets and desktops. */
 export const MAX_CONTENT_WIDTH = 640;
 

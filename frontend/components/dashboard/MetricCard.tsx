@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import type { Tone } from '../../constants/theme';
+import { NARROW_SCREEN_WIDTH, type Tone } from '../../constants/theme';
 import AppText from '../ui/AppText';
 import Card from '../ui/Card';
 import Column from '../ui/Column';
@@ -10,7 +10,6 @@ import IconCircle from '../ui/IconCircle';
 import Row from '../ui/Row';
 
 const MIN_CARD_WIDTH = 130;
-const NARROW_SCREEN_WIDTH = 360;
 
 type Props = {
   label: string;
@@ -34,6 +33,7 @@ export default function MetricCard({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width < NARROW_SCREEN_WIDTH;
   const magnitude = Math.round(Math.abs(change ?? 0));
   const direction = (change ?? 0) > 0 ? 'up' : 'down';
   const changeColor = direction === 'up' ? 'primary' : 'danger';
@@ -58,18 +58,18 @@ export default function MetricCard({
         )}
       </Row>
       <Column>
-        <AppText variant={width < NARROW_SCREEN_WIDTH ? 'heading' : 'title'} isNumeric>
+        <AppText variant={isNarrow ? 'heading' : 'title'} isNumeric>
           {value}
         </AppText>
         <Row gap="xs" isSpread>
           <AppText variant="caption" color="muted">
             {label}
           </AppText>
-          <Icon name="chevron-forward" size={14} color="muted" />
+          {!isNarrow && <Icon name="chevron-forward" size={14} color="muted" />}
         </Row>
       </Column>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ card: { flexGrow: 1, minWidth: '45%' } });
+const styles = StyleSheet.create({ card: { flexGrow: 1, alignSelf: 'stretch', minWidth: '45%' } });

@@ -21,7 +21,12 @@ export default function BareTextInput(props: BareTextInputProps): ReactElement {
       cursorColor={theme.tones.primary.text}
       keyboardAppearance={theme.scheme}
       {...props}
-      style={[styles.input, props.multiline && styles.multiline, { color: theme.text }]}
+      style={[
+        styles.input,
+        props.multiline && styles.multiline,
+        { color: theme.text },
+        props.style,
+      ]}
     />
   );
 }

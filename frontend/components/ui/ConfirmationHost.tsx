@@ -20,7 +20,7 @@ export default function ConfirmationHost(): ReactElement | null {
         variant={confirmation.isDestructive ? 'danger' : 'primary'}
         onPress={confirmation.confirm}
       />
-      <Button label={t('common.cancel')} variant="text" isCompact onPress={confirmation.cancel} />
+      <Button label={t('common.notNow')} variant="text" isCompact onPress={confirmation.cancel} />
     </Sheet>
   );
 }

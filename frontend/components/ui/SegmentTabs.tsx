@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { MIN_TOUCH_SIZE, SPACING, type Theme } from '../../constants/theme';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { MIN_TOUCH_SIZE, NARROW_SCREEN_WIDTH, SPACING, type Theme } from '../../constants/theme';
 import { useStyles } from '../../contexts/ThemeContext';
 import AppText from './AppText';
 import type { ChoiceProps } from './PillGroup';
@@ -12,6 +12,7 @@ export default function SegmentTabs<Value extends string>({
   onChange,
 }: ChoiceProps<Value>): ReactElement {
   const styles = useStyles(createStyles);
+  const variant = useWindowDimensions().width < NARROW_SCREEN_WIDTH ? 'smallStrong' : 'bodyStrong';
   return (
     <ScrollView
       horizontal
@@ -30,7 +31,7 @@ export default function SegmentTabs<Value extends string>({
               onPress={() => onChange(option.value)}
               style={[styles.tab, isSelected && styles.selected]}
             >
-              <AppText variant="bodyStrong" color={isSelected ? 'primary' : 'muted'}>
+              <AppText variant={variant} color={isSelected ? 'primary' : 'muted'}>
                 {option.label}
               </AppText>
             </Touchable>

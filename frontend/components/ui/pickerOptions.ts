@@ -10,18 +10,21 @@ export interface PickerOption {
   keywords?: string;
 }
 
-/** Returns the options with a word that starts with `searchText`; matches in the label come first. */
+/** Returns the options with a word that starts with `searchText`; labels that start with it come first. */
 export function searchOptions(
   options: readonly PickerOption[],
   searchText: string,
 ): PickerOption[] {
   const wordPrefix = ` ${buildSearchKey(searchText)}`;
   const hasMatch = (text = ''): boolean => ` ${buildSearchKey(text)}`.includes(wordPrefix);
+  const prefixMatches = options.filter((option) =>
+    ` ${buildSearchKey(option.label)}`.startsWith(wordPrefix),
+  );
   const labelMatches = options.filter((option) => hasMatch(option.label));
   const otherMatches = options.filter(
     (option) => hasMatch(option.keywords) || hasMatch(option.description),
   );
-  return [...new Set([...labelMatches, ...otherMatches])].map((option) => ({
+  return [...new Set([...prefixMatches, ...labelMatches, ...otherMatches])].map((option) => ({
     ...option,
     section: undefined,
   }));

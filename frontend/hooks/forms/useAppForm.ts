@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ErrorCode } from '@tonnebook/shared/commands/index';
 import { AppError } from '@tonnebook/shared/errors';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import {
   useForm,
   type Control,
@@ -55,6 +55,18 @@ export function useAppForm<Values extends FieldValues>({
     mode: 'onTouched',
   });
 
+  const fieldErrorsMessage = t('validation.checkFields');
+  const { subscribe } = methods;
+  useEffect(() => {
+    if (errorMessage !== fieldErrorsMessage) return undefined;
+    return subscribe({
+      formState: { errors: true },
+      callback({ errors }) {
+        if (errors && Object.keys(errors).length === 0) setErrorMessage(undefined);
+      },
+    });
+  }, [subscribe, errorMessage, fieldErrorsMessage]);
+
   function showError(error: unknown): void {
     const fieldName = error instanceof AppError ? errorFields?.[error.code] : undefined;
     if (fieldName) methods.setError(fieldName, { type: 'manual', message: getErrorMessage(error) });
@@ -65,7 +77,7 @@ export function useAppForm<Values extends FieldValues>({
     setErrorMessage(undefined);
     return methods.handleSubmit(
       (values) => onSubmit(values),
-      () => setErrorMessage(t('validation.checkFields')),
+      () => setErrorMessage(fieldErrorsMessage),
     )();
   }, showError);
 

@@ -15,6 +15,7 @@ export const common = {
   edit: 'Edit',
   goBack: 'Go back',
   moreActions: 'More actions',
+  notNow: 'Not now',
   openSettings: 'Open Settings',
   recent: 'Recent',
   retry: 'Retry',

@@ -3,6 +3,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 // Firestore also reports a brief disconnection when it renews its stream or its token.
 const DISCONNECTION_GRACE_MS = 2_000;
+// On a stalled network Auth blocks at start-up for 30 s or more, and Firestore reports nothing.
+export const FIRST_RESPONSE_TIMEOUT_MS = 8_000;
 
 export interface ConnectionState {
   isOnline: boolean;
@@ -14,7 +16,7 @@ export interface Connection {
   store: StoreApi<ConnectionState>;
   setNetworkConnected(isConnected: boolean): void;
   /** Detects a network that accepts connections and never answers. */
-  setServerReachable(isReachable: boolean): void;
+  setServerReachable(isReachable: boolean, delayMs?: number): void;
 }
 
 export function createConnection(lastSavedAt: Instant | undefined): Connection {
@@ -35,14 +37,10 @@ export function createConnection(lastSavedAt: Instant | undefined): Connection {
   return {
     store,
     setNetworkConnected: (isConnected) => applyChange(() => (isNetworkConnected = isConnected)),
-    setServerReachable(isReachable) {
+    setServerReachable(isReachable, delayMs = DISCONNECTION_GRACE_MS) {
       clearTimeout(graceTimer);
       if (isReachable) applyChange(() => (serverState = 'reachable'));
-      else
-        graceTimer = setTimeout(
-          () => applyChange(() => (serverState = 'unreachable')),
-          DISCONNECTION_GRACE_MS,
-        );
+      else graceTimer = setTimeout(() => applyChange(() => (serverState = 'unreachable')), delayMs);
     },
   };
 }

@@ -7,7 +7,7 @@ import type { Services } from '../createServices';
 import { openDraftStore, type DraftStore } from '../drafts';
 import { sendWrite } from '../writeQueue/sendWrite';
 import { WriteQueue } from '../writeQueue/WriteQueue';
-import { createConnection, type ConnectionState } from './connection';
+import { createConnection, FIRST_RESPONSE_TIMEOUT_MS, type ConnectionState } from './connection';
 
 /** The local state of one signed-in user in one role. */
 export interface Workspace {
@@ -54,6 +54,7 @@ export async function openWorkspace(
   const connection = createConnection(cache.lastSavedAt);
 
   function startListeners({ onProfileChange, onAccessChange }: WorkspaceListeners): () => void {
+    connection.setServerReachable(false, FIRST_RESPONSE_TIMEOUT_MS);
     const stopFunctions = [
       cache.stopPersisting,
       () => writeQueue.pauseSending(),

@@ -2,17 +2,20 @@ import { createContract, createPayment, createShipment } from '../../dev/fixture
 import { createTestTenant } from '../../dev/fixtures/testTenant';
 import { getDateDaysAgo } from '../../dev/seed/demoCompany';
 import {
+  chooseMenuAction,
   fillDateField,
+  fillFields,
   getButton,
   getText,
   getTopSheet,
   openPath,
   pickOption,
   signInAs,
+  submitSheet,
 } from '../support/app';
 import { captureScreen } from '../support/screenshots';
 import { expect, test } from '../support/test';
-import { chooseMenuAction, createBuyer, fillFields, submitSheet } from './support';
+import { createBuyer } from './support';
 
 test.describe('contracts and shipments', { tag: '@billing' }, () => {
   test(
@@ -37,9 +40,7 @@ test.describe('contracts and shipments', { tag: '@billing' }, () => {
     await getButton(page, 'Create a contract').click();
     await pickOption(page, 'Buyer', 'İzmir Çelik');
     await pickOption(page, 'Currency', 'EUR');
-    await getButton(page, /Choose a grade/).click();
-    await getTopSheet(page).getByRole('searchbox').fill('Zorba');
-    await getTopSheet(page).getByRole('radio', { name: 'Zorba' }).first().click();
+    await pickOption(page, 'Grade', 'Zorba');
     await fillFields(page, { Quantity: '20', 'Price per tonne': '2,000' });
 
     await getButton(page, 'Create contract').click();
@@ -127,6 +128,27 @@ test.describe('contracts and shipments', { tag: '@billing' }, () => {
     await captureScreen(page, 'billing/shipments');
     await page.getByRole('searchbox').fill('csqu 305438');
     await expect(rows).toHaveText([/Klang Smelting/]);
+  });
+
+  test('editing and then deleting a planned shipment changes what is left to ship', async ({
+    page,
+    tenant,
+  }) => {
+    const contract = await createContract(tenant.trader);
+    await signInAs(page, tenant.trader, `/contracts/${contract.id}`);
+    await getButton(page, 'Add shipment · 20.000 t left').click();
+    await captureScreen(page, 'billing/shipment-form-simple');
+    await getButton(page, 'Save shipment').click();
+
+    await getButton(page, 'Open shipment 1').click();
+    await getButton(page, 'Edit').click();
+    await fillFields(page, { 'Tonnes of Zorba': '12.5' });
+    await getButton(page, 'Save shipment').click();
+    await expect(getText(page, '12.500 t × 500.00 USD/t')).toBeVisible();
+    await chooseMenuAction(page, 'Delete shipment');
+    await submitSheet(page, 'Delete shipment');
+
+    await expect(getButton(page, 'Add shipment · 20.000 t left')).toBeVisible();
   });
 
   test('a status date in the future needs confirmation', async ({ page, tenant }) => {

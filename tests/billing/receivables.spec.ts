@@ -2,17 +2,19 @@ import { readSheet } from 'read-excel-file/node';
 import { createInvoicedDeal, createPayment } from '../../dev/fixtures/deals';
 import { waitForEmail } from '../../dev/fixtures/inbox';
 import { getDateDaysAgo } from '../../dev/seed/demoCompany';
-import { confirmWithOtp, getButton, getText, getTopSheet, signInAs } from '../support/app';
+import {
+  chooseMenuAction,
+  confirmWithOtp,
+  fillFields,
+  getButton,
+  getText,
+  getTopSheet,
+  signInAs,
+  submitSheet,
+} from '../support/app';
 import { captureScreen } from '../support/screenshots';
 import { expect, test } from '../support/test';
-import {
-  ACCOUNT_NUMBER,
-  chooseMenuAction,
-  createBuyer,
-  fillFields,
-  saveBankDetails,
-  submitSheet,
-} from './support';
+import { ACCOUNT_NUMBER, createBuyer, saveBankDetails } from './support';
 
 test.describe('receivables', { tag: '@billing' }, () => {
   test(

@@ -3,17 +3,19 @@ import { enterExchangeRate, enterPrices } from '../../dev/fixtures/prices';
 import { buildFixedLine, buildLmeLine, createQuotation } from '../../dev/fixtures/quotations';
 import { insertLead } from '../../dev/fixtures/records';
 import { createTestTenant } from '../../dev/fixtures/testTenant';
-import { fillDateField, getButton, getText, signInAs } from '../support/app';
+import {
+  chooseMenuAction,
+  fillDateField,
+  fillFields,
+  getButton,
+  getText,
+  signInAs,
+  submitSheet,
+} from '../support/app';
 import { capturePdf, saveAsPdf } from '../support/pdf';
 import { captureScreen } from '../support/screenshots';
 import { expect, test } from '../support/test';
-import {
-  ACCOUNT_NUMBER,
-  chooseMenuAction,
-  fillFields,
-  saveBankDetails,
-  submitSheet,
-} from './support';
+import { ACCOUNT_NUMBER, saveBankDetails } from './support';
 
 async function createAcceptedQuotation() {
   const tenant = await createTestTenant({ baseCurrency: 'AED' });

@@ -116,6 +116,12 @@ describe('createContract', () => {
     await expect(result).rejects.toMatchObject({ code: 'rate-override-denied' });
   });
 
+  it('rejects a base value that is too large to sum exactly', async () => {
+    const result = createContract(tenant.trader, { currency: 'GBP', fxToBase: '999999999999' });
+
+    await expect(result).rejects.toMatchObject({ code: 'total-too-large' });
+  });
+
   it("gives a Manager's contract to the customer's owner", async () => {
     const { id } = await insertCustomer(tenant.colleague);
 

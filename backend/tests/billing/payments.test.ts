@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { callCommand, callCommandWithOtp } from '../../../dev/fixtures/commands';
 import { createInvoicedDeal, createPayment, getShipmentInvoice } from '../../../dev/fixtures/deals';
+import { patchRecord } from '../../../dev/fixtures/records';
 import { createTestTenant, type TestTenant } from '../../../dev/fixtures/testTenant';
 
 const CONTENTION_TIMEOUT_MS = 240_000;
@@ -100,6 +101,18 @@ describe('createPayment @billing', () => {
 
     expect(await listPayments(invoice.id)).toHaveLength(1);
     expect(await getShipmentInvoice(shipment)).toMatchObject({ balance: '6000.00' });
+  });
+
+  it('does not notify a deactivated trader', async () => {
+    const { admin, manager, trader, records } = await createTestTenant();
+    const { invoice } = await createInvoicedDeal(trader);
+    await patchRecord(admin, 'members', trader.id, { active: false });
+
+    await createPayment(manager, invoice.id, { amount: '4000' });
+
+    expect(await records.listRecords({ collection: 'notifications' })).toMatchObject([
+      { recipientId: admin.id },
+    ]);
   });
 
   it('notifies the trader and the other Managers', async () => {

@@ -29,12 +29,15 @@ import { CURRENCY_OPTIONS } from '../form/referenceOptions';
 import SelectField from '../form/SelectField';
 import LineEditor from '../trade/LineEditor';
 import LinesTotal from '../trade/LinesTotal';
-import Notice from '../ui/Notice';
+import IconCircle from '../ui/IconCircle';
+import ListRow from '../ui/ListRow';
+import RowGroup from '../ui/RowGroup';
 import CollapsibleTerms from './CollapsibleTerms';
 import { contractFormSchema, getRetainedRate, type ContractFormValues } from './contractFormValues';
 import ContractRateField from './ContractRateField';
 import ContractTermsFields from './ContractTermsFields';
 import KycWarning from './KycWarning';
+import QuotedLines from './QuotedLines';
 
 type Props = {
   defaultValues: ContractFormValues;
@@ -107,13 +110,13 @@ export default function ContractForm({ defaultValues, quotation, contract }: Pro
       summary={<LinesTotal methods={methods} market={market} />}
     >
       {quotation ? (
-        <Notice
-          tone="primary"
-          message={t('contracts.form.fromQuotation', {
-            buyerName: quotation.buyerName,
-            number: quotation.number,
-          })}
-        />
+        <RowGroup>
+          <ListRow
+            leading={<IconCircle icon="document-text-outline" tone="primary" />}
+            title={quotation.buyerName}
+            subtitle={t('contracts.form.fromQuotation', { number: quotation.number })}
+          />
+        </RowGroup>
       ) : (
         <BuyerField
           control={control}
@@ -135,7 +138,12 @@ export default function ContractForm({ defaultValues, quotation, contract }: Pro
         />
       </FieldRow>
       <ContractRateField control={control} contract={contract} />
-      <LineEditor methods={methods} market={market} />
+      <QuotedLines
+        quotation={quotation}
+        mayDiffer={currency !== quotation?.currency || form.discardRestoredDraft !== undefined}
+      >
+        <LineEditor methods={methods} market={market} />
+      </QuotedLines>
       {isManager(member) && (
         <MemberField
           control={control}

@@ -1,7 +1,7 @@
 import { formatMoney, formatShortDate } from '@tonnebook/shared/format';
 import type { Contract } from '@tonnebook/shared/records/contract';
 import { memo, type ReactElement } from 'react';
-import { joinTextParts } from '../../services/deals/contractText';
+import { formatNumberAndTiming } from '../../services/deals/contractText';
 import { openRecord } from '../../utils/navigation';
 import PendingBadge from '../offline/PendingBadge';
 import ListRow from '../ui/ListRow';
@@ -13,7 +13,7 @@ export default memo(function ContractRow({ contract }: Props): ReactElement {
   return (
     <ListRow
       title={contract.customerName}
-      subtitle={joinTextParts([contract.number, formatShortDate(contract.contractDate)])}
+      subtitle={formatNumberAndTiming(contract.number, formatShortDate(contract.contractDate))}
       value={formatMoney(contract.total, contract.currency)}
       trailing={
         <>

@@ -16,16 +16,21 @@ export default function ContractSummary({ contract }: Props): ReactElement {
   const { baseCurrency } = useSession().tenant;
   const { currency, total, paid, shippedTonnes, terms } = contract;
   const totalTonnes = sumLineTonnes(contract.lines);
+  const tolerance = `±${formatPercent(terms.tolerancePercent)}`;
+  const details = joinTextParts([
+    currency !== baseCurrency && formatMoney(contract.baseValue, baseCurrency),
+    formatContractDelivery(terms),
+  ]);
   return (
     <DealSummaryCard
       title={contract.customerName}
       badge={<ContractBadge contract={contract} />}
       amount={formatMoney(total, currency)}
-      caption={joinTextParts([
-        currency !== baseCurrency && formatMoney(contract.baseValue, baseCurrency),
-        formatContractDelivery(terms),
-        `±${formatPercent(terms.tolerancePercent)}`,
-      ])}
+      caption={
+        details
+          ? joinTextParts([details, tolerance])
+          : t('contracts.detail.tolerance', { tolerance })
+      }
     >
       <ProgressRow
         label={t('contracts.detail.shipped')}

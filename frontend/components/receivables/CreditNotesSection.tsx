@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { useRecords } from '../../hooks/data/useRecords';
-import { joinTextParts } from '../../services/deals/contractText';
+import { formatNumberAndTiming } from '../../services/deals/contractText';
 import { getCreditReason } from '../../services/deals/invoiceDocuments';
 import RecordGroup from '../data/RecordGroup';
 import AppText from '../ui/AppText';
@@ -40,7 +40,7 @@ export default function CreditNotesSection({ receivableId }: Props): ReactElemen
       <>
         <ListRow
           title={getCreditReason(note)}
-          subtitle={joinTextParts([note.number, formatShortDate(note.date)])}
+          subtitle={formatNumberAndTiming(note.number, formatShortDate(note.date))}
           value={formatMoney(note.amount, currency)}
           hasChevron
           onPress={() => router.push(`/credit-notes/${note.id}`)}

@@ -1,3 +1,4 @@
+import { isPositiveDecimal } from '@tonnebook/shared/deals/amounts';
 import { getNetBalance, type CurrencyLedger } from '@tonnebook/shared/deals/ledger';
 import { formatAmount, formatMoney } from '@tonnebook/shared/format';
 import { useState, type ReactElement } from 'react';
@@ -23,6 +24,9 @@ export default function LedgerView({ ledger, company }: Props): ReactElement {
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const { currency, entries } = ledger;
   const { amount, isInCredit } = getNetBalance(ledger);
+  const shownFields = BALANCE_FIELDS.filter(
+    (field) => field !== 'credit' || isPositiveDecimal(ledger.credit),
+  );
   return (
     <>
       <Card>
@@ -33,7 +37,7 @@ export default function LedgerView({ ledger, company }: Props): ReactElement {
           <HeadlineAmount text={formatMoney(amount, currency)} />
         </Column>
         <StatRow
-          stats={BALANCE_FIELDS.map((field) => ({
+          stats={shownFields.map((field) => ({
             label: t(`billing.ledger.${field}`),
             value: formatAmount(ledger[field]),
           }))}

@@ -5,7 +5,7 @@ import type { Receivable } from '@tonnebook/shared/records/billing';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../hooks/useClock';
-import { joinTextParts } from '../../services/deals/contractText';
+import { formatNumberAndTiming } from '../../services/deals/contractText';
 import { formatReceivablePurpose } from '../../services/deals/receivableText';
 import { openRecord } from '../../utils/navigation';
 import PendingBadge from '../offline/PendingBadge';
@@ -36,7 +36,7 @@ export default memo(function ReceivableRow({ receivable, isWithinContract }: Pro
   return (
     <ListRow
       title={isWithinContract ? formatReceivablePurpose(receivable) : receivable.customerName}
-      subtitle={joinTextParts([number, formatTiming()])}
+      subtitle={formatNumberAndTiming(number, formatTiming())}
       value={formatMoney(isUnpaid ? balance : amount, currency)}
       trailing={
         <>

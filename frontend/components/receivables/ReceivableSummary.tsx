@@ -1,5 +1,5 @@
 import { isPositiveDecimal } from '@tonnebook/shared/deals/amounts';
-import { getReceivableStatus } from '@tonnebook/shared/deals/receivables';
+import { getReceivableStatus, hasSettlements } from '@tonnebook/shared/deals/receivables';
 import { formatMoney } from '@tonnebook/shared/format';
 import type { Receivable } from '@tonnebook/shared/records/billing';
 import type { ReactElement } from 'react';
@@ -16,17 +16,20 @@ export default function ReceivableSummary({ receivable }: Props): ReactElement {
   const status = getReceivableStatus(receivable, useToday());
   const { amount, balance, paid, credited, currency, dueDate, voidDate } = receivable;
   const isUnpaid = isPositiveDecimal(balance);
-  const closedCaption = voidDate
-    ? t('billing.detail.voided', { date: voidDate })
-    : t('billing.detail.settled');
+
+  function formatCaption(): string {
+    if (voidDate) return t('billing.detail.voided', { date: voidDate });
+    if (!isUnpaid) return t('billing.detail.settled');
+    if (!hasSettlements(receivable)) return t('billing.detail.due', { dueDate });
+    return t('billing.detail.balanceSummary', { currency, amount, dueDate });
+  }
+
   return (
     <DealSummaryCard
       title={receivable.customerName}
       badge={<StatusBadge status={status} />}
       amount={formatMoney(isUnpaid ? balance : amount, currency)}
-      caption={
-        isUnpaid ? t('billing.detail.balanceSummary', { currency, amount, dueDate }) : closedCaption
-      }
+      caption={formatCaption()}
     >
       {!voidDate && (
         <SegmentedBar

@@ -28,7 +28,7 @@ export const billing = {
     unpaid: 'Unpaid',
     showFilters: 'Search and filter invoices',
     hideFilters: 'Close search and filters',
-    search: 'Search customer or number',
+    search: 'Customer or number',
     emptyTitle: 'Nothing to collect',
     emptyMessage: 'Invoices appear here when a contract has an advance or a shipment leaves.',
     showPaid: 'Show paid invoices',
@@ -44,6 +44,7 @@ export const billing = {
   },
   detail: {
     balanceSummary: 'Left of {{currency}} {{amount, amount}} · due {{dueDate, date}}',
+    due: 'Due {{dueDate, date}}',
     settled: 'Settled in full',
     voided: 'Voided on {{date, date}}. Nothing is owed.',
     related: 'Related',

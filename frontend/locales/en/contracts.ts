@@ -2,7 +2,6 @@ import type { ContractsErrorCode } from '@tonnebook/shared/commands/contracts';
 
 export const contracts = {
   contract: 'Contract',
-  customer: 'Customer',
   trader: 'Trader',
   closedShort: 'Closed short',
   futureDate: {
@@ -14,7 +13,7 @@ export const contracts = {
     activeCount_zero: 'No active contracts',
     activeCount_one: '1 active contract',
     activeCount_other: '{{count}} active contracts',
-    search: 'Search customer or number',
+    search: 'Customer or number',
     emptyTitle: 'No contracts yet',
     emptyMessage: 'Create one from an accepted quotation, or start from a blank one.',
     emptyAction: 'Create a contract',
@@ -27,7 +26,8 @@ export const contracts = {
     saved: 'Contract saved',
     buyer: 'Buyer',
     buyerOwner: 'The buyer’s owner',
-    fromQuotation: '{{buyerName}}, at the prices accepted in {{number}}.',
+    fromQuotation: 'From quotation {{number}}',
+    changeLines: 'Change lines',
     contractDate: 'Contract date',
     rate: 'Exchange rate for 1 {{currency}}',
     rateMissing: 'Your company has no rate for this date. Enter the one to fix on this contract.',
@@ -61,6 +61,7 @@ export const contracts = {
     notes: 'Other conditions',
   },
   detail: {
+    tolerance: 'Tolerance {{tolerance}}',
     shipped: 'Shipped',
     shippedProgress: '{{shipped, tonnes}} of {{total, tonnes}}',
     paid: 'Paid',

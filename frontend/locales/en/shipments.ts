@@ -22,7 +22,7 @@ export const shipments = {
     expectedCount_other: '{{count}} arrivals expected',
     expected: 'Expected',
     late: 'Late',
-    search: 'Search B/L, container or customer',
+    search: 'B/L, container or customer',
     emptyTitle: 'No arrivals expected',
     emptyMessage: 'Add a shipment to a contract, and follow it here until it is delivered.',
     emptyAction: 'Go to contracts',

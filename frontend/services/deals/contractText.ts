@@ -12,6 +12,11 @@ export function joinTextParts(parts: readonly (string | false | null | undefined
   return parts.filter(Boolean).join(' · ');
 }
 
+/** Such as `INV-2027-0019 · due 2 Apr`. A narrow row wraps before `timing`, and not inside it. */
+export function formatNumberAndTiming(documentNumber: string, timing: string): string {
+  return joinTextParts([documentNumber, timing.replaceAll(' ', '\u00A0')]);
+}
+
 /** The E and F groups of Incoterms name the place of loading; the others name the destination. */
 export function getNamedPortField(incoterm: string): 'loadingPort' | 'destinationPort' {
   return /^[EF]/.test(incoterm) ? 'loadingPort' : 'destinationPort';

@@ -1,6 +1,6 @@
-import { addDays, getBusinessDate } from '@tonnebook/shared/dates';
 import { DEFAULT_TERMS_INPUT } from '@tonnebook/shared/deals/contractInput';
 import { buildRecord, CURRENT_USER_ID } from './builders';
+import { getCompanyDate } from './quotationBuilders';
 
 const LINE = { grade: 'Zorba', tonnes: '20.000', unitPrice: '500.00' };
 const DEAL_FIELDS = {
@@ -21,11 +21,6 @@ export const BUYER_CONTACT = {
   country: 'IN',
 };
 
-/** The company's date `dayCount` days from today. */
-export function getDateInDays(dayCount: number) {
-  return addDays(getBusinessDate(Date.now(), 'Asia/Dubai'), dayCount);
-}
-
 /** 40 t of Zorba at 500, of which `buildShipment` carries half. */
 export function buildContract(overrides = {}) {
   return buildRecord({
@@ -34,7 +29,7 @@ export function buildContract(overrides = {}) {
     number: DEAL_FIELDS.contractNumber,
     buyerContact: BUYER_CONTACT,
     quotationId: null,
-    contractDate: getDateInDays(-20),
+    contractDate: getCompanyDate(-20),
     lines: [{ ...LINE, tonnes: '40.000', total: '20000.00', lme: null }],
     total: '20000.00',
     baseValue: '20000.00',
@@ -58,7 +53,7 @@ export function buildShipment(overrides = {}) {
   return buildRecord({
     ...DEAL_FIELDS,
     id: 'shipment-1',
-    contractDate: getDateInDays(-20),
+    contractDate: getCompanyDate(-20),
     sequenceNumber: 1,
     lines: [{ ...LINE, lineIndex: 0 }],
     tonnes: '20.000',
@@ -70,12 +65,12 @@ export function buildShipment(overrides = {}) {
     ],
     vessel: 'Gulf Heron',
     blNumber: 'JEA204417',
-    etd: getDateInDays(-10),
-    eta: getDateInDays(3),
-    arrivalSortKey: getDateInDays(3),
+    etd: getCompanyDate(-10),
+    eta: getCompanyDate(3),
+    arrivalSortKey: getCompanyDate(3),
     status: 'Shipped',
-    loadedAt: getDateInDays(-12),
-    shippedAt: getDateInDays(-10),
+    loadedAt: getCompanyDate(-12),
+    shippedAt: getCompanyDate(-10),
     deliveredAt: null,
     isContractClosed: false,
     receivableId: 'receivable-1',
@@ -93,8 +88,8 @@ export function buildReceivable(overrides = {}) {
     number: 'INV-2027-0044',
     shipmentId: 'shipment-1',
     shipmentNumber: 1,
-    issueDate: getDateInDays(-10),
-    dueDate: getDateInDays(20),
+    issueDate: getCompanyDate(-10),
+    dueDate: getCompanyDate(20),
     description: '',
     lines: [{ ...LINE, lineIndex: 0 }],
     advancePercent: '0',
@@ -118,7 +113,7 @@ export function buildPayment() {
     number: 'INV-2027-0044',
     amount: '3965.00',
     bankCharge: '35.00',
-    date: getDateInDays(-2),
+    date: getCompanyDate(-2),
     reference: 'TT 8841',
   });
 }
@@ -133,7 +128,7 @@ export function buildCreditNote() {
     receivableId: 'receivable-0',
     receivableNumber: 'INV-2027-0012',
     amount: '250.00',
-    date: getDateInDays(-1),
+    date: getCompanyDate(-1),
     reason: 'Short weight',
     allocations: [],
     unappliedAmount: '250.00',

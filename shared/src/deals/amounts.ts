@@ -1,6 +1,7 @@
 import Big from 'big.js';
+import { AppError } from '../errors';
 import { formatAmount } from '../format';
-import { roundMoney } from '../money';
+import { convertToCents, roundMoney } from '../money';
 import type { Decimal } from '../values';
 
 export const ZERO_AMOUNT: Decimal = '0.00';
@@ -22,4 +23,14 @@ export function formatWholeNumber(value: Decimal): string {
 
 export function getAbsoluteAmount(amount: Decimal): Decimal {
   return roundMoney(new Big(amount).abs());
+}
+
+/** Rejects an amount whose cents Firestore could not sum exactly. */
+export function assertSummableAmount(amount: Decimal): void {
+  if (!Number.isSafeInteger(convertToCents(amount))) {
+    throw new AppError(
+      'total-too-large',
+      `amount in cents must be a safe integer, received ${amount}`,
+    );
+  }
 }

@@ -3,6 +3,7 @@ import { priceLines, type MarketData } from '../pricing';
 import type { Contract, ContractTerms } from '../records/contract';
 import type { Decimal } from '../values';
 import { calculateAdvance } from './advance';
+import { assertSummableAmount } from './amounts';
 import { DEFAULT_TERMS_INPUT, type ContractInput, type ContractTermsInput } from './contractInput';
 
 /** The quotation that a contract is created from, or the contract that is being edited. */
@@ -60,6 +61,7 @@ export function buildContractValues(
   const { lines, total } = priceLines(input.lines, market);
   const terms = buildTerms(input.terms);
   const baseValue = convertToBaseCurrency(total, fxToBase);
+  assertSummableAmount(baseValue);
   const advanceAmount = calculateAdvance(total, terms.advancePercent);
   return {
     contractDate: input.contractDate,

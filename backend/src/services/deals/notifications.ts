@@ -4,19 +4,20 @@ import { createNotification } from '../notifications/createNotification';
 import { RecordReader } from '../recordReader';
 import type { RecordTransaction } from '../recordTransaction';
 
-/** Notifies the deal's trader and the company's active Managers and Admins. */
+/** Notifies the deal's trader, the Managers and the Admins, unless they are deactivated. */
 export async function notifyDealMembers(
   transaction: RecordTransaction,
   traderId: string,
   notification: Pick<UserNotification, 'title' | 'body' | 'link'>,
 ): Promise<void> {
-  // This read is outside the transaction, so that it locks no member document.
-  const managers = await new RecordReader(transaction.tenantId).listRecords({
-    collection: 'members',
-    filters: [['role', 'in', MANAGER_ROLES]],
-  });
-  const managerIds = managers.filter((manager) => manager.active).map((manager) => manager.id);
-  for (const recipientId of new Set([traderId, ...managerIds])) {
+  // These reads are outside the transaction, so that they lock no member document.
+  const records = new RecordReader(transaction.tenantId);
+  const [trader, managers] = await Promise.all([
+    records.findRecord('members', traderId),
+    records.listRecords({ collection: 'members', filters: [['role', 'in', MANAGER_ROLES]] }),
+  ]);
+  const activeIds = [trader, ...managers].flatMap((member) => (member?.active ? [member.id] : []));
+  for (const recipientId of new Set(activeIds)) {
     createNotification(transaction, { ...notification, recipientId });
   }
 }

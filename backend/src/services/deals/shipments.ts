@@ -1,3 +1,4 @@
+import { assertSummableAmount } from '@tonnebook/shared/deals/amounts';
 import { buildCargo, type Cargo } from '@tonnebook/shared/deals/shipmentCargo';
 import type { ShipmentInput } from '@tonnebook/shared/deals/shipmentInput';
 import { getArrivalSortKey } from '@tonnebook/shared/deals/shipmentStatus';
@@ -47,6 +48,7 @@ function listContainerSpellings(number: string): string[] {
 export function buildShipmentDetails(contract: Contract, input: ShipmentInput): ShipmentDetails {
   const { vessel, blNumber, etd, eta } = input;
   const cargo = buildCargo(contract, input);
+  assertSummableAmount(cargo.value);
   const containerSpellings = cargo.containerRows.flatMap((row) =>
     listContainerSpellings(row.number),
   );

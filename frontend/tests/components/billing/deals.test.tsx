@@ -9,9 +9,9 @@ import {
   buildReceivable,
   buildShipment,
   BUYER_CONTACT,
-  getDateInDays,
 } from '../../support/dealBuilders';
-import { advanceTime, renderApp } from '../../support/renderApp';
+import { getCompanyDate } from '../../support/quotationBuilders';
+import { advanceTime, pressButton, renderApp } from '../../support/renderApp';
 
 const TRADER = { role: 'Trader' };
 const AGEING = {
@@ -50,18 +50,12 @@ function renderDeal(
   };
   const commands = {
     getReceivablesAgeing: () => [AGEING],
-    getCustomerLedgers: () => buildCustomerLedgers(records, getDateInDays(0)),
+    getCustomerLedgers: () => buildCustomerLedgers(records, getCompanyDate(0)),
     createPayment: () => null,
     createShipment: () => null,
     updateContract: () => null,
   };
   return renderApp(url, { ...options, records, commands });
-}
-
-/** Presses the last match, which is the one in the top sheet. */
-async function pressButton(name: string | RegExp) {
-  fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
-  await advanceTime();
 }
 
 async function fillField(label: string, text: string) {
@@ -190,7 +184,7 @@ describe('an invoice', () => {
 
   it("opens a WhatsApp reminder with the contract's contact when the customer is not readable", async () => {
     const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(undefined);
-    const receivables = [buildReceivable({ dueDate: getDateInDays(-6) })];
+    const receivables = [buildReceivable({ dueDate: getCompanyDate(-6) })];
     await renderDeal('/receivables/receivable-1', { records: { receivables, customers: [] } });
 
     await pressButton('WhatsApp');

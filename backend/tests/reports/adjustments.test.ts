@@ -4,9 +4,10 @@ import { callCommand, callCommandWithOtp } from '../../../dev/fixtures/commands'
 import { createPolicy, getMonthReport, lockMonth } from '../../../dev/fixtures/commission';
 import { advanceShipment, createCreditNote } from '../../../dev/fixtures/deals';
 import { RecordReader } from '../../src/services/recordReader';
-import { createDeal, createTenantWithPolicy, getNoon } from './scenarios';
+import { createDeal, createTenantWithPolicy } from './scenarios';
 
-const MARCH_LOCKED_AT = getNoon('2025-04-01');
+/** The first instant of April in Asia/Dubai. */
+const MARCH_LOCKED_AT = Date.parse('2025-03-31T20:00:00Z');
 
 /** March is locked with 1,000.00 credited to the trader. */
 async function createLockedMarch() {

@@ -67,7 +67,10 @@ export default function CommissionExportButton({ traderId, isFlexible }: Props):
       {sheet.isOpen && (
         <FileActionsSheet
           title={t('reports.commission.export.title')}
-          description={t('reports.commission.export.description', { monthCount: MAX_RANGE_MONTHS })}
+          description={t(
+            `reports.commission.export.${traderId ? 'traderDescription' : 'description'}`,
+            { monthCount: MAX_RANGE_MONTHS },
+          )}
           formats={FORMATS}
           createFile={createFile}
           onClose={sheet.close}

@@ -44,7 +44,7 @@ export default function CommissionLinesScreen({ report, query, traderId }: Props
 
   return (
     <StackScreen
-      title={[trader?.traderName, formatMonth(month)].filter(Boolean).join(' · ')}
+      title={[formatMonth(month), trader?.traderName].filter(Boolean).join(' · ')}
       footer={<CommissionFooter summary={report} traderId={traderId} />}
       hasOwnList
     >

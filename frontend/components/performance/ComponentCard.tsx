@@ -60,7 +60,7 @@ export default function ComponentCard({ report, trader, component }: Props): Rea
         <ComponentBar trader={trader} component={component} />
         <AppText variant="small" color="muted" isNumeric>
           {t('reports.performance.points', {
-            componentScore: formatScore(trader.componentScores[component]),
+            componentScore: trader.componentScores[component],
             weight: report.weights[component],
             points: formatScore(calculatePoints(trader.componentScores, report.weights)[component]),
           })}

@@ -47,7 +47,7 @@ export default function ComponentSheet({
         onNavigate={onClose}
         getRowProps={(contract) => ({
           title: contract.customerName,
-          subtitle: `${contract.number} · ${formatDate(contract.contractDate)}`,
+          subtitle: `${contract.number}\n${formatDate(contract.contractDate)}`,
           value: formatMoney(contract.baseValue, baseCurrency),
         })}
       />
@@ -89,16 +89,18 @@ export default function ComponentSheet({
         onNavigate={onClose}
         getRowProps={(receivable) => ({
           title: receivable.customerName,
-          subtitle: [
-            t('reports.performance.receivableDue', {
-              number: receivable.number,
-              dueDate: receivable.dueDate,
-            }),
-            t('reports.performance.detail.collections', {
-              settled: formatMoney(calculateSettledValue(receivable), baseCurrency),
-              due: formatMoney(calculateDueValue(receivable), baseCurrency),
-            }),
-          ].join('\n'),
+          subtitle: t('reports.performance.receivableDue', {
+            number: receivable.number,
+            dueDate: receivable.dueDate,
+          }),
+          value: formatMoney(calculateSettledValue(receivable), baseCurrency),
+          trailing: (
+            <AppText variant="small" color="muted" align="right" isNumeric>
+              {t('reports.performance.settledOf', {
+                due: formatMoney(calculateDueValue(receivable), baseCurrency),
+              })}
+            </AppText>
+          ),
         })}
       />
     ),

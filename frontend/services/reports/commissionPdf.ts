@@ -5,7 +5,7 @@ import type {
   TraderCommission,
 } from '@tonnebook/shared/commission/report';
 import { formatAmount, formatMoney, formatMonth } from '@tonnebook/shared/format';
-import { subtractMoney, sumMoney } from '@tonnebook/shared/money';
+import { sumMoney } from '@tonnebook/shared/money';
 import type { CommissionCalculation } from '@tonnebook/shared/records/commission';
 import type { CurrencyCode, IsoDate } from '@tonnebook/shared/values';
 import { i18n } from '../i18n';
@@ -99,6 +99,7 @@ function buildSummaryTable(
       { label: i18n.t('reports.trader') },
       { label: i18n.t('reports.commission.status.Credited'), isNumeric: true },
       { label: i18n.t('reports.commission.filter.adjustments'), isNumeric: true },
+      { label: i18n.t('reports.commission.pdf.deficit'), isNumeric: true },
       { label: i18n.t('reports.commission.payable'), isNumeric: true },
     ],
     rows: reports.flatMap(({ month, state, traders }) =>
@@ -110,7 +111,8 @@ function buildSummaryTable(
           isStrong: true,
         },
         formatAmount(amounts.Credited),
-        formatAmount(subtractMoney(payable, amounts.Credited)),
+        formatAmount(amounts.Adjustment),
+        formatAmount(sumMoney([amounts.OpeningDeficit, amounts.ClosingDeficit])),
         formatAmount(payable),
       ]),
     ),

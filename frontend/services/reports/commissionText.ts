@@ -5,7 +5,7 @@ import type { CommissionCalculation } from '@tonnebook/shared/records/commission
 import type { CurrencyCode } from '@tonnebook/shared/values';
 import { i18n } from '../i18n';
 
-export interface CalculationStep {
+interface CalculationStep {
   operator: '' | '−' | '×' | '=';
   label: string;
   value: string;

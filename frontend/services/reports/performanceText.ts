@@ -41,7 +41,6 @@ export function formatFigureDetail(
   return i18n.t(`reports.performance.detail.${component}`, {
     ...figures,
     count: figures.contractCount,
-    settled: formatMoney(figures.settledValue, baseCurrency),
-    due: formatMoney(figures.dueValue, baseCurrency),
+    baseCurrency,
   });
 }

@@ -10,7 +10,7 @@ import type { Decimal, IsoDate, IsoMonth } from '../values';
 import { hasNoRate, isPayable, needsPolicy, sumLines } from './lines';
 import type { MonthState } from './months';
 
-export interface CommissionTotals {
+interface CommissionTotals {
   /** The sum of the lines of each status. */
   amounts: Record<CommissionLineStatus, Decimal>;
   payable: Decimal;

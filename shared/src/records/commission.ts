@@ -39,7 +39,7 @@ export type AdjustmentCause =
   | 'deliveryPostponed'
   | 'deliveryUndone';
 
-export interface CommissionAdjustment {
+interface CommissionAdjustment {
   causes: AdjustmentCause[];
   /** The sum of the shipment's credited lines and adjustments in locked months. */
   lockedAmountBase: Decimal;

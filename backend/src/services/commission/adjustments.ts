@@ -1,18 +1,19 @@
 import { buildAdjustmentLines } from '@tonnebook/shared/commission/adjustments';
 import { findNextPolicyDate, selectTraderPolicies } from '@tonnebook/shared/commission/calculation';
-import { addMonths, getMonthStart, HOUR_MS } from '@tonnebook/shared/dates';
-import type { CommissionLineFields, CommissionMonth } from '@tonnebook/shared/records/commission';
+import { DAY_MS, getMonthStart } from '@tonnebook/shared/dates';
+import type { CommissionLineFields } from '@tonnebook/shared/records/commission';
 import type { Shipment } from '@tonnebook/shared/records/shipment';
-import type { Instant, IsoDate } from '@tonnebook/shared/values';
+import type { Instant, IsoDate, IsoMonth } from '@tonnebook/shared/values';
 import { listPolicyChanges } from './policies';
 import { listByShipmentIds, type CommissionScope } from './scope';
 
 /**
- * `updatedAt` is the time at which a request started, so a write can commit after a lock and still
- * be stamped before it. No Cloud Function runs for longer than this overlap. Reading a shipment
- * again is harmless, because its adjustment is then 0.
+ * A month is locked after it ends, so only writes since its end can differ from the lock. But
+ * `updatedAt` is the time at which a request started, which can precede its commit by the function
+ * timeout, and company time is up to 14 hours ahead of UTC. This overlap covers both. Reading a
+ * shipment again is harmless, because its adjustment is then 0.
  */
-const LOCK_OVERLAP_MS = HOUR_MS;
+const CHANGE_OVERLAP_MS = DAY_MS;
 
 interface ChangeWindow {
   changedSince: Instant;
@@ -60,19 +61,16 @@ async function listShipmentsWithChangedPolicy(
 }
 
 /**
- * Returns the adjustments of the month after `lastLock`, reading only what changed since then.
+ * Returns the adjustments of `month`, the first unlocked one, from the records that changed.
  * Deletes need no query: `canDeleteShipment` protects every shipment that was ever invoiced.
  */
 export async function loadAdjustmentLines(
   scope: CommissionScope,
-  lastLock: CommissionMonth,
+  month: IsoMonth,
 ): Promise<CommissionLineFields[]> {
   const { records, policies } = scope;
-  const month = addMonths(lastLock.month, 1);
-  const changeWindow = {
-    changedSince: lastLock.createdAt - LOCK_OVERLAP_MS,
-    endDate: getMonthStart(month),
-  };
+  const endDate = getMonthStart(month);
+  const changeWindow = { changedSince: Date.parse(endDate) - CHANGE_OVERLAP_MS, endDate };
   const shipmentLists = await Promise.all([
     listEditedShipments(scope, changeWindow),
     listShipmentsWithChangedPolicy(scope, changeWindow),

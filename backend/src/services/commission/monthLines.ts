@@ -61,7 +61,7 @@ async function calculateUnlockedLines(
   const { lastLock, policies } = scope;
   const [shipments, adjustmentLines] = await Promise.all([
     listMonthShipments(scope, month),
-    lastLock?.month === addMonths(month, -1) ? loadAdjustmentLines(scope, lastLock) : [],
+    lastLock?.month === addMonths(month, -1) ? loadAdjustmentLines(scope, month) : [],
   ]);
   return buildMonthLines({ month, shipments, policies, adjustmentLines, previousLines });
 }

@@ -90,7 +90,10 @@ export const commission = {
   },
   export: {
     title: 'Export commission',
-    description: 'Every line with its arithmetic, for one month or up to {{monthCount}}.',
+    description:
+      'Every line with its arithmetic. Choose one month, or a range of up to {{monthCount}} months.',
+    traderDescription:
+      'Only this trader’s lines. Choose one month, or a range of up to {{monthCount}} months.',
     firstMonth: 'From',
     lastMonth: 'To',
   },
@@ -99,6 +102,7 @@ export const commission = {
     shipment: 'Shipment',
     type: 'Type',
     calculation: 'Calculation',
+    deficit: 'Negative carry',
     totalPayable: 'Total payable',
     carriedTotal: 'Carried forward, not payable',
     summaryTitle: 'Summary in {{baseCurrency}}',

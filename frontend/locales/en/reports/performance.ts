@@ -25,11 +25,11 @@ export const performance = {
     wonValue_other: '{{count}} contracts',
     conversion: '{{wonLeadCount}} won of {{closedLeadCount}} closed',
     tasksOnTime: '{{onTimeTaskCount}} on time of {{dueTaskCount}} due',
-    collections: '{{settled}} settled of {{due}}',
+    collections: '{{baseCurrency}} {{settledValue, amount}} settled of {{dueValue, amount}}',
   },
   nothingToMeasure: 'Nothing to measure',
   noRecords: 'Without any record in the month, this component scores 0.',
-  points: '{{componentScore}} × weight {{weight}}% = {{points}} points',
+  points: '{{componentScore}}% of the best × weight {{weight}} = {{points}} points',
   previousFigure: 'Last month: {{figure}}',
   task: {
     due: 'Due {{dueTime}}',
@@ -38,7 +38,8 @@ export const performance = {
     open: 'Not done',
   },
   leadClosed: 'Closed {{date, date}}',
-  receivableDue: '{{number}} · due {{dueDate, shortdate}}',
+  receivableDue: '{{number}}\nDue {{dueDate, shortdate}}',
+  settledOf: 'of {{due}}',
   empty: {
     title: 'Nothing to score in {{month, month}}',
     message:

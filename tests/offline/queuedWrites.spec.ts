@@ -52,9 +52,8 @@ test.describe('queued writes', { tag: '@offline' }, () => {
     await getButton(page, 'Add task').first().click();
     await page.getByRole('dialog').getByRole('textbox').first().fill('Call about Zorba');
     await submitSheet(page, 'Save task');
-    await openPath(page, '/leads');
 
-    await page.reload();
+    await page.goto('/leads');
     await expect(getText(page, 'Waiting')).toBeVisible();
     await captureScreen(page, 'offline/pending-lead');
     await goOnline(page);

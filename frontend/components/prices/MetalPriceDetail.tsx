@@ -25,7 +25,7 @@ export default function MetalPriceDetail({ quote }: Props): ReactElement {
         value={range}
         onChange={setRange}
       />
-      <PriceChartCard quote={quote} points={points} />
+      <PriceChartCard quote={quote} range={range} points={points} />
       <QueryView query={history} isCompact>
         {(historyPoints) => <PriceHistorySection metal={quote.metal} history={historyPoints} />}
       </QueryView>

@@ -1,6 +1,9 @@
-import { formatDate, formatShortDate } from '@tonnebook/shared/format';
+import { formatDate } from '@tonnebook/shared/format';
+import type { PriceRange } from '@tonnebook/shared/prices/ranges';
 import type { PricePoint } from '@tonnebook/shared/records/price';
 import type { Metal } from '@tonnebook/shared/reference/metals';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { memo, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
@@ -15,20 +18,22 @@ const FONT_FAMILY = Platform.select({ ios: 'System', default: 'sans-serif' });
 
 type Props = {
   metal: Metal;
+  range: PriceRange;
   /** At least two, oldest first. */
   points: readonly PricePoint[];
   onSelect(point: PricePoint | undefined): void;
 };
 
-function PriceChart({ metal, points, onSelect }: Props): ReactElement {
+function PriceChart({ metal, range, points, onSelect }: Props): ReactElement {
   const { t } = useTranslation();
   const theme = useTheme();
   const [width, setWidth] = useState(0);
   const data = useMemo(
-    () => points.map(({ date, price }) => ({ date, price: Number(price) })),
+    () => points.map(({ date, price }) => ({ date: parseISO(date), price: Number(price) })),
     [points],
   );
   const [start, end] = [points[0], points.at(-1)].map((point) => point && formatDate(point.date));
+  const axisPattern = range === 'year' ? 'MMM yyyy' : 'd MMM';
   return (
     <View
       testID="price-chart"
@@ -39,7 +44,7 @@ function PriceChart({ metal, points, onSelect }: Props): ReactElement {
         <LineChart
           data={data}
           xKey="date"
-          yKey="price"
+          series={[{ yKey: 'price', strokeWidth: 2 }]}
           width={width}
           height={CHART_HEIGHT}
           accessibilityLabel={t('prices.chart.label', {
@@ -63,7 +68,7 @@ function PriceChart({ metal, points, onSelect }: Props): ReactElement {
           labelStrategy="skip"
           labelMinGap={24}
           yDomain={{ min: 'dataMin', max: 'dataMax', nice: true }}
-          formatXLabel={(date) => formatShortDate(String(date))}
+          formatXLabel={(date) => format(date, axisPattern)}
           formatYLabel={(price) => price.toLocaleString('en-US')}
           crosshair={{ color: theme.mutedText }}
           tooltip={false}

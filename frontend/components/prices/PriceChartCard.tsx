@@ -1,6 +1,10 @@
 import { formatAmount, formatDate } from '@tonnebook/shared/format';
 import { calculatePriceMove } from '@tonnebook/shared/prices/movement';
-import { calculateAveragePrice, findLowAndHigh } from '@tonnebook/shared/prices/ranges';
+import {
+  calculateAveragePrice,
+  findLowAndHigh,
+  type PriceRange,
+} from '@tonnebook/shared/prices/ranges';
 import type { PricePoint, PriceQuote } from '@tonnebook/shared/records/price';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,10 +18,10 @@ import PriceChart from './PriceChart';
 import { formatAsOf } from './priceDisplay';
 import PriceMoveText from './PriceMoveText';
 
-type Props = { quote: PriceQuote; points: readonly PricePoint[] };
+type Props = { quote: PriceQuote; range: PriceRange; points: readonly PricePoint[] };
 
 /** The headline shows the latest price, or the price under the finger while the chart is touched. */
-export default function PriceChartCard({ quote, points }: Props): ReactElement {
+export default function PriceChartCard({ quote, range, points }: Props): ReactElement {
   const { t } = useTranslation();
   const { timeZone } = useSession().tenant;
   const [selectedPoint, setSelectedPoint] = useState<PricePoint>();
@@ -46,7 +50,12 @@ export default function PriceChartCard({ quote, points }: Props): ReactElement {
       </Column>
       {startPoint ? (
         <>
-          <PriceChart metal={quote.metal} points={points} onSelect={setSelectedPoint} />
+          <PriceChart
+            metal={quote.metal}
+            range={range}
+            points={points}
+            onSelect={setSelectedPoint}
+          />
           <StatRow
             stats={[
               { label: t('prices.chart.low'), value: formatAmount(low) },

@@ -5,7 +5,7 @@ import { METAL_SYMBOLS, type Metal } from '@tonnebook/shared/reference/metals';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { useToday } from '../../hooks/useClock';
 import AppText from '../ui/AppText';
@@ -19,12 +19,14 @@ import Sparkline from './Sparkline';
 
 const SPARKLINE_POINT_COUNT = 8;
 const SPARKLINE_HEIGHT = 26;
+const TEXT_COLUMN_WIDTH = 80;
 
 type Props = { metal: Metal; quote: PriceQuote | undefined };
 
 function PriceRow({ metal, quote }: Props): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
+  const { fontScale } = useWindowDimensions();
   const name = t(`common.metal.${metal}`);
   const symbol = <IconCircle text={METAL_SYMBOLS[metal]} />;
   if (!quote) return <ListRow leading={symbol} title={name} subtitle={t('prices.noPrice')} />;
@@ -34,7 +36,10 @@ function PriceRow({ metal, quote }: Props): ReactElement {
   return (
     <Touchable onPress={() => router.push(`/prices/${metal}`)} style={styles.row}>
       {symbol}
-      <AppText variant="bodyStrong" style={styles.name}>
+      <AppText
+        variant="bodyStrong"
+        style={[styles.name, { flexBasis: TEXT_COLUMN_WIDTH * fontScale }]}
+      >
         {name}
       </AppText>
       <View style={styles.sparkline}>
@@ -58,8 +63,8 @@ export default memo(PriceRow);
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingVertical: SPACING.sm },
-  name: { flexGrow: 1, flexShrink: 1, minWidth: 80, marginLeft: SPACING.xs },
-  // It takes free space before the name does, and gives all of it up for large text.
+  name: { flexGrow: 1, flexShrink: 1, marginLeft: SPACING.xs },
+  // It takes free space before the name does.
   sparkline: { flexGrow: 100, flexBasis: 0, maxWidth: 64 },
-  figures: { minWidth: 80 },
+  figures: { minWidth: TEXT_COLUMN_WIDTH },
 });

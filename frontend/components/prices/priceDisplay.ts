@@ -6,6 +6,8 @@ import type { Metal } from '@tonnebook/shared/reference/metals';
 import { format } from 'date-fns/format';
 import type { Tone } from '../../constants/theme';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 export const MOVE_TONES: Record<PriceMove['direction'], Tone> = {
   up: 'primary',
   down: 'danger',
@@ -27,7 +29,9 @@ export function getLatestMove({
 
 /** A price that was entered on a later day has no time of its own, and shows only its date. */
 export function formatAsOf({ asOf, priceDate }: PriceQuote, timeZone: string): string {
-  return asOf === getDayStart(priceDate, timeZone)
-    ? formatDate(priceDate)
-    : format(asOf, 'd MMM, HH:mm');
+  const text =
+    asOf === getDayStart(priceDate, timeZone)
+      ? formatDate(priceDate)
+      : format(asOf, 'd MMM, HH:mm');
+  return text.replace(/ /g, NO_BREAK_SPACE);
 }

@@ -149,7 +149,7 @@ export const imports = {
   progress: {
     title: 'Importing…',
     count: '{{sentCount, number}} of {{totalCount, number}}',
-    hint: 'Keep Tonnebook open until this finishes.',
+    hint: 'Stay on this screen until this finishes.',
     paused: 'The import stopped',
     pausedHint: 'What was imported so far is saved. Nothing is added twice when you continue.',
     resume: 'Continue import',

@@ -44,7 +44,7 @@ export const prices = {
   form: {
     date: 'Price date',
     dateHint: 'Choose an earlier date to add or correct a past price.',
-    hint: 'LME cash prices in US dollars per tonne. Leave a metal empty to keep its price as it is.',
+    hint: 'LME cash prices in US dollars per tonne. Leave a metal empty to keep its price.',
     lastPrice: '{{price}} on {{date}}',
     submit: 'Save prices',
     saved: 'Prices saved',
@@ -70,7 +70,7 @@ export const prices = {
   },
   rates: {
     title: 'Exchange rates',
-    hint: 'For quotations and contracts in other currencies',
+    hint: 'For deals in other currencies',
     explanation: 'A quotation or contract takes the latest rate on or before its date.',
     add: 'Add rate',
     edit: 'Edit rate',

@@ -5,6 +5,8 @@ import { truncateCell, type Cell } from './table';
 
 /** A spreadsheet keeps 15 digits; further ones are floating-point error. */
 const SPREADSHEET_PRECISION = 15;
+/** Excel writes a small rate as `6.1E-05`. */
+const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?e[+-]?\d\d?$/i;
 const UNIT_TEXT = /us\$|usd|\$|(\/|per)\s*(mt|tonne|ton|t)$/gi;
 
 function removeUnits(text: string): string {
@@ -17,7 +19,9 @@ export function parseNumberCell(
   decimalSeparator: DecimalSeparator,
 ): Decimal | undefined {
   if (typeof cell === 'number') return new Big(cell).prec(SPREADSHEET_PRECISION).toFixed();
-  return parseQuantityInput(removeUnits(cell), decimalSeparator);
+  const text = removeUnits(cell);
+  if (SCIENTIFIC_NOTATION.test(text)) return new Big(text.replace(',', '.')).toFixed();
+  return parseQuantityInput(text, decimalSeparator);
 }
 
 function isAmbiguousNumber(text: string): boolean {

@@ -76,18 +76,44 @@ export function findHeaderRow(
   return { rowIndex: fieldCount > 0 ? fieldCounts.indexOf(fieldCount) : -1, fieldCount };
 }
 
+/** True for a second header row, as "Stock | Cash | 3-month" below a merged "Copper" cell. */
+function isSubheaderRow({ cells }: TableRow, { lockedPattern }: HeaderRules): boolean {
+  const hasFigure = cells.some((cell) => /\d{3}|\d[./-]\d/.test(String(cell)));
+  return !hasFigure && cells.some((cell) => lockedPattern?.test(buildLabelKey(cell)));
+}
+
+/** Only the first column of a merged cell holds its text. */
+function joinHeaders(headers: readonly Cell[], subheaders: readonly Cell[]): Cell[] {
+  let groupHeader: Cell = '';
+  return headers.map((header, index) => {
+    groupHeader = header || groupHeader;
+    return subheaders[index] ? `${groupHeader} ${subheaders[index]}`.trim() : header;
+  });
+}
+
+function splitHeaders(
+  rows: readonly TableRow[],
+  rules: HeaderRules,
+): { headers: Cell[]; bodyRows: TableRow[] } {
+  const { rowIndex } = findHeaderRow(rows, rules);
+  const maxCellCount = rows.reduce((count, { cells }) => Math.max(count, cells.length), 0);
+  const headers = rows[rowIndex]?.cells ?? new Array<Cell>(maxCellCount).fill('');
+  const nextRow = rows[rowIndex + 1];
+  return nextRow && isSubheaderRow(nextRow, rules)
+    ? { headers: joinHeaders(headers, nextRow.cells), bodyRows: rows.slice(rowIndex + 2) }
+    : { headers, bodyRows: rows.slice(rowIndex + 1) };
+}
+
 /** Drops title rows and repeated headers. Without a recognized header, every row is data. */
 export function buildTable(
   sourceRows: readonly TableRow[],
   rules: HeaderRules,
   chosenFields?: readonly (ImportField | null)[],
 ): Table {
-  const { rowIndex } = findHeaderRow(sourceRows, rules);
-  const maxCellCount = sourceRows.reduce((count, { cells }) => Math.max(count, cells.length), 0);
-  const headers = sourceRows[rowIndex]?.cells ?? new Array<Cell>(maxCellCount).fill('');
-  const rows = sourceRows
-    .slice(rowIndex + 1)
-    .filter(({ cells }) => cells.some((cell, index) => cell !== (headers[index] ?? '')));
+  const { headers, bodyRows } = splitHeaders(sourceRows, rules);
+  const rows = bodyRows.filter(({ cells }) =>
+    cells.some((cell, index) => cell !== (headers[index] ?? '')),
+  );
   const fields = chosenFields ?? guessFields(headers, rules);
   const columns = headers.map((header, index) => {
     const isLocked = rules.lockedPattern?.test(buildLabelKey(header)) ?? false;

@@ -1,6 +1,8 @@
 import { AppError } from '@tonnebook/shared/errors';
 import { MAX_IMPORT_COLUMNS, MAX_IMPORT_ROWS } from '@tonnebook/shared/imports/options';
+import { HEADER_SEARCH_ROW_COUNT } from '@tonnebook/shared/imports/table';
 import { Unzip, UnzipInflate } from 'fflate';
+import { assertRowCount } from './sourceRows';
 
 /** Enough for 10,000 rows of about 60 filled columns. */
 const MAX_UNZIPPED_BYTES = 30 * 1024 * 1024;
@@ -21,6 +23,7 @@ function assertUnzippedSize(byteCount: number): void {
 
 /** The reader allocates every cell up to the last row and column that hold a value. */
 function assertGridSize(xml: string): void {
+  const filledRowNumbers = new Set<number>();
   let rowCount = 0;
   let columnCount = 1;
   for (const [, letters = '', digits] of xml.matchAll(CELL_REFERENCE)) {
@@ -30,6 +33,8 @@ function assertGridSize(xml: string): void {
     );
     rowCount = Math.max(rowCount, Number(digits));
     columnCount = Math.max(columnCount, columnNumber);
+    if (letters) filledRowNumbers.add(Number(digits));
+    assertRowCount(filledRowNumbers.size - HEADER_SEARCH_ROW_COUNT);
   }
   if (rowCount * columnCount > MAX_GRID_CELL_COUNT) {
     throw new AppError(

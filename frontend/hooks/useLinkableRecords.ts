@@ -2,7 +2,7 @@ import type { Buyer } from '@tonnebook/shared/crm/buyers';
 import type { TaskLink } from '@tonnebook/shared/crm/tasks';
 import type { LinkedType } from '@tonnebook/shared/records/crm';
 import { formatCountry } from '@tonnebook/shared/reference/countries';
-import type { QueryState } from './data/queryState';
+import { combineQueryStates, type QueryState } from './data/queryState';
 import { useRecords } from './data/useRecords';
 import { buildCustomersQuery } from './useCustomers';
 import { buildLeadsQuery } from './useLeads';
@@ -51,9 +51,9 @@ export function useLinkableRecords(
   ].filter(({ link }) => types.includes(link.type));
 
   return {
+    ...combineQueryStates(lists),
+    // Offline, one cached list is enough to show.
     data: records.length > 0 || lists.every((list) => list.data) ? records : undefined,
-    error: lists.find((list) => list.error)?.error,
-    retry: () => lists.forEach((list) => list.retry()),
     hasMore: lists.some((list) => list.hasMore),
   };
 }

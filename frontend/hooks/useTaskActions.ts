@@ -27,8 +27,8 @@ export function useTaskActions(task: Task): TaskActions {
     changes: Partial<Pick<Task, 'done' | 'dueAt'>>,
     message: string,
   ): Promise<void> {
-    await submitWrite(buildUpdateWrite(task, changes, version));
-    showToast(message, {
+    const { isQueued } = await submitWrite(buildUpdateWrite(task, changes, version));
+    showToast(isQueued ? t('offline.savedOnDevice') : message, {
       action: {
         label: t('crm.tasks.undo'),
         onPress: () => undoAction.run({ ...task, ...changes }),

@@ -1,5 +1,6 @@
 import { mergeTimelinePages } from '@tonnebook/shared/crm/timeline';
 import type { Activity, Note } from '@tonnebook/shared/records/crm';
+import { combineQueryStates } from './data/queryState';
 import { useRecords, type RecordListState } from './data/useRecords';
 
 const PAGE_SIZE = 10;
@@ -20,9 +21,9 @@ export function useTimeline(buyerId: string): Omit<RecordListState<TimelineEntry
     lists.map(({ data = [], hasMore }) => ({ records: data, hasMore })),
   );
   return {
+    ...combineQueryStates(lists),
+    // Offline, one cached list is enough to show.
     data: entries.length > 0 || lists.every((list) => list.data) ? entries : undefined,
-    error: lists.find((list) => list.error)?.error,
-    retry: () => lists.forEach((list) => list.retry()),
     hasMore: lists.some((list) => list.hasMore),
     loadMore: () => lists.forEach((list) => list.loadMore()),
   };

@@ -116,7 +116,7 @@ test.describe('leads', { tag: '@crm' }, () => {
 
     await getTextField(page, 'Company').fill('mundra alloys');
     await expect(getText(page, /^A colleague may already work/)).toBeVisible();
-    await pickOption(page, 'Country', 'India');
+    await pickOption(page, 'Country', 'Pakistan');
     await getButton(page, 'Save lead').click();
 
     await expect(page.getByRole('dialog', { name: 'This may be a duplicate' })).toBeVisible();

@@ -2,7 +2,17 @@ import { DAY_MS } from '@tonnebook/shared/dates';
 import { sendTaskReminders } from '../../backend/src/jobs/sendTaskReminders';
 import { buildLeadLink, insertTask } from '../../dev/fixtures/crm';
 import { insertLead, patchRecord } from '../../dev/fixtures/records';
-import { getButton, getText, getTopSheet, openTab, pickOption, signInAs } from '../support/app';
+import {
+  chooseMenuAction,
+  confirmWithOtp,
+  getButton,
+  getText,
+  getTopSheet,
+  openTab,
+  pickOption,
+  signInAs,
+  submitSheet,
+} from '../support/app';
 import { captureScreen } from '../support/screenshots';
 import { expect, test } from '../support/test';
 
@@ -18,20 +28,20 @@ test.describe('reassignment', { tag: '@crm' }, () => {
     await expect(secondPage.getByRole('heading', { name: lead.company })).toBeVisible();
     await signInAs(page, tenant.manager, `/leads/${lead.id}`);
 
-    await getButton(page, 'More actions').click();
-    await getButton(page, 'Reassign').click();
+    await chooseMenuAction(page, 'Reassign');
     await pickOption(page, 'New owner', tenant.colleague.name);
     await captureScreen(page, 'crm/reassign');
-    await getButton(getTopSheet(page), 'Reassign').click();
+    await submitSheet(page, 'Reassign');
     await expect(getText(page, /owner Wei Lim/)).toBeVisible();
     await patchRecord(tenant.manager, 'tasks', task.id, { dueAt: Date.now() });
     await sendTaskReminders(Date.now());
 
     await expect(getText(secondPage, 'Not found')).toBeVisible();
-    const notifications = await tenant.records.listRecords({ collection: 'notifications' });
-    expect(notifications.filter(({ link }) => link.id === task.id)).toMatchObject([
-      { recipientId: tenant.colleague.id },
-    ]);
+    const listReminders = async () =>
+      (await tenant.records.listRecords({ collection: 'notifications' })).filter(
+        ({ link }) => link.id === task.id,
+      );
+    await expect.poll(listReminders).toMatchObject([{ recipientId: tenant.colleague.id }]);
   });
 
   test('reassigns the selected leads and no others', async ({ page, tenant }) => {
@@ -79,5 +89,19 @@ test.describe('reassignment', { tag: '@crm' }, () => {
 
     await expect(getText(page, / · Wei Lim$/)).toHaveCount(2);
     await expect(getText(page, / · Omar Haddad$/)).toHaveCount(2);
+  });
+
+  test("offers to reassign a deactivated user's open work", async ({ page, tenant }) => {
+    const { admin, trader, colleague, records } = tenant;
+    const lead = await insertLead(trader);
+    await signInAs(page, admin, `/users/${trader.id}`);
+
+    await getButton(page, /^Deactivate/).click();
+    await confirmWithOtp(page, admin, () => getButton(getTopSheet(page), /^Deactivate/).click());
+    await pickOption(page, 'New owner', colleague.name);
+    await captureScreen(page, 'crm/reassign-work');
+    await submitSheet(page, 'Reassign');
+
+    expect(await records.getRecord('leads', lead.id)).toMatchObject({ ownerId: colleague.id });
   });
 });

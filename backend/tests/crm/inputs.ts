@@ -1,17 +1,9 @@
-import { EMPTY_CONTACT } from '@tonnebook/shared/crm/buyers';
+import { EMPTY_LEAD_INPUT } from '@tonnebook/shared/crm/leads';
 import { HOUR_MS } from '@tonnebook/shared/dates';
 import type { Member } from '@tonnebook/shared/records/team';
 import { insertRecord } from '../../../dev/fixtures/records';
 
-export const LEAD_INPUT = {
-  ...EMPTY_CONTACT,
-  company: 'Öz Metal',
-  country: 'TR',
-  grades: [],
-  notes: '',
-  status: 'New',
-  lostReason: '',
-};
+export const LEAD_INPUT = { ...EMPTY_LEAD_INPUT, company: 'Öz Metal', country: 'TR' };
 
 export const GRADE_INPUT = {
   code: 'Zorba 95/2',

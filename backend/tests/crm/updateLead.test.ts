@@ -24,6 +24,18 @@ describe('updateLead', () => {
     });
   });
 
+  it('rejects removing the reason of a Lost lead', async () => {
+    const lead = await insertLead(tenant.trader, { status: 'Lost', lostReason: 'Price' });
+
+    const result = callCommand(tenant.manager, 'updateLead', {
+      leadId: lead.id,
+      version: 1,
+      changes: { lostReason: '' },
+    });
+
+    await expect(result).rejects.toMatchObject({ code: 'invalid-input' });
+  });
+
   it('rejects an edit that started from an earlier version', async () => {
     const lead = await insertLead(tenant.trader);
     await callCommand(tenant.admin, 'updateLead', {

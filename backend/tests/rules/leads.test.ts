@@ -1,21 +1,12 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
-import { EMPTY_CONTACT } from '@tonnebook/shared/crm/buyers';
-import { buildNewLead } from '@tonnebook/shared/crm/leads';
+import { buildNewLead, EMPTY_LEAD_INPUT } from '@tonnebook/shared/crm/leads';
 import { serverTimestamp } from 'firebase/firestore';
 import { describe, it } from 'vitest';
 import { insertCustomer } from '../../../dev/fixtures/crm';
 import { insertLead } from '../../../dev/fixtures/records';
 import { describeOwnerWrites, INVALID_CONTACT_FIELDS } from '../support/ownerWrites';
 
-const INPUT = {
-  ...EMPTY_CONTACT,
-  company: 'Öz Metal',
-  country: 'TR',
-  grades: ['Zorba'],
-  notes: '',
-  status: 'New',
-  lostReason: '',
-};
+const INPUT = { ...EMPTY_LEAD_INPUT, company: 'Öz Metal', country: 'TR', grades: ['Zorba'] };
 
 const { members, createRecordAs, updateRecordAs } = describeOwnerWrites({
   collection: 'leads',

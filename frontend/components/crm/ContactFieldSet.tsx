@@ -6,6 +6,7 @@ import { findCountry, type Coordinates } from '../../services/location';
 import { COUNTRY_OPTIONS } from '../form/referenceOptions';
 import SelectField from '../form/SelectField';
 import TextField from '../form/TextField';
+import SectionTitle from '../ui/SectionTitle';
 import DuplicateNotice from './DuplicateNotice';
 import LocationButton from './LocationButton';
 
@@ -32,6 +33,7 @@ export default function ContactFieldSet({ isNewRecord, hasLocationButton }: Prop
         pickerName="country"
       />
       {hasLocationButton && <LocationButton onLocated={handleLocated} />}
+      <SectionTitle title={t('crm.optionalDetails')} />
       <TextField
         control={control}
         name="contactName"

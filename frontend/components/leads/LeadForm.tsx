@@ -1,5 +1,4 @@
-import { EMPTY_CONTACT } from '@tonnebook/shared/crm/buyers';
-import { leadInputSchema, type LeadInput } from '@tonnebook/shared/crm/leads';
+import { EMPTY_LEAD_INPUT, leadInputSchema } from '@tonnebook/shared/crm/leads';
 import { idSchema } from '@tonnebook/shared/fieldSchemas';
 import { isManager } from '@tonnebook/shared/permissions';
 import type { Lead } from '@tonnebook/shared/records/crm';
@@ -20,13 +19,6 @@ import GradeField from '../grades/GradeField';
 import LeadStatusFields from './LeadStatusFields';
 
 const leadFormSchema = leadInputSchema.safeExtend({ ownerId: idSchema });
-const EMPTY_LEAD: LeadInput = {
-  ...EMPTY_CONTACT,
-  grades: [],
-  notes: '',
-  status: 'New',
-  lostReason: '',
-};
 
 type Props = { lead?: Lead };
 
@@ -38,7 +30,7 @@ export default function LeadForm({ lead }: Props): ReactElement {
   const form = useQueuedForm({
     draftKey: `lead:${lead?.id ?? 'new'}`,
     schema: leadFormSchema,
-    defaultValues: lead ?? { ...EMPTY_LEAD, ownerId: member.id },
+    defaultValues: lead ?? { ...EMPTY_LEAD_INPUT, ownerId: member.id },
     version: lead?.version,
     errorFields: { 'assignee-inactive': 'ownerId' },
     async buildWrite({ values: { ownerId, ...input }, changes, newRecordId, version }) {

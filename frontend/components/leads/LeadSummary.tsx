@@ -1,8 +1,8 @@
 import type { Lead } from '@tonnebook/shared/records/crm';
-import { formatCountry } from '@tonnebook/shared/reference/countries';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { MIN_TOUCH_SIZE, SPACING } from '../../constants/theme';
+import { formatContactCaption } from '../crm/contactCaption';
 import PendingBadge from '../offline/PendingBadge';
 import AppText from '../ui/AppText';
 import Avatar from '../ui/Avatar';
@@ -29,7 +29,7 @@ export default function LeadSummary({ lead, ownerName }: Props): ReactElement {
             {lead.company}
           </AppText>
           <AppText variant="caption" color="muted" numberOfLines={2}>
-            {[lead.contactName, formatCountry(lead.country), ownerName].filter(Boolean).join(' · ')}
+            {formatContactCaption(lead, ownerName)}
           </AppText>
         </Column>
       </Row>

@@ -1,4 +1,4 @@
-import { calculatePresetDueAt, DUE_PRESETS } from '@tonnebook/shared/crm/taskSchedule';
+import { listDueChoices } from '@tonnebook/shared/crm/taskSchedule';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -16,14 +16,13 @@ export default function DueTimeFields({ form: { control, methods } }: Props): Re
   // Presets count from one instant, so that the chosen one stays selected as time passes.
   const [openedAt] = useState(useCurrentMinute());
   const [dueDate, dueTime] = useWatch({ control, name: ['dueDate', 'dueTime'] });
-  const dueAt = parseDueAt({ dueDate, dueTime });
-  const selectedPreset = DUE_PRESETS.find(
-    (preset) => calculatePresetDueAt(preset, openedAt) === dueAt,
-  );
+  const options = listDueChoices(openedAt).map(({ preset, dueAt }) => ({
+    value: String(dueAt),
+    label: t(`crm.tasks.preset.${preset}`),
+  }));
 
-  function handlePresetChange(preset: (typeof DUE_PRESETS)[number] | ''): void {
-    if (!preset) return;
-    const fields = splitDueAt(calculatePresetDueAt(preset, openedAt));
+  function handlePresetChange(value: string): void {
+    const fields = splitDueAt(Number(value));
     methods.setValue('dueDate', fields.dueDate, { shouldValidate: true });
     methods.setValue('dueTime', fields.dueTime, { shouldValidate: true });
   }
@@ -31,8 +30,8 @@ export default function DueTimeFields({ form: { control, methods } }: Props): Re
   return (
     <>
       <PillGroup
-        options={DUE_PRESETS.map((value) => ({ value, label: t(`crm.tasks.preset.${value}`) }))}
-        value={selectedPreset ?? ''}
+        options={options}
+        value={String(parseDueAt({ dueDate, dueTime }))}
         onChange={handlePresetChange}
       />
       <FieldRow>

@@ -1,4 +1,4 @@
-import { calculatePresetDueAt, DUE_PRESETS } from '@tonnebook/shared/crm/taskSchedule';
+import { listDueChoices } from '@tonnebook/shared/crm/taskSchedule';
 import type { Task } from '@tonnebook/shared/records/crm';
 import type { Instant } from '@tonnebook/shared/values';
 import type { ReactElement } from 'react';
@@ -19,16 +19,13 @@ type Props = { task: Task; onSnooze(dueAt: Instant): void; onClose(): void };
 export default function SnoozeSheet({ task, onSnooze, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const now = useCurrentMinute();
-  const actions = DUE_PRESETS.map((preset) => {
-    // Counting from the later instant means that a snooze never makes a task due earlier.
-    const dueAt = calculatePresetDueAt(preset, Math.max(now, task.dueAt));
-    return {
-      label: t(`crm.tasks.snoozePreset.${preset}`),
-      description: formatRelativeDayTime(dueAt, now),
-      icon: PRESET_ICONS[preset],
-      onPress: () => onSnooze(dueAt),
-    };
-  });
+  // Counting from the later instant means that a snooze never makes a task due earlier.
+  const actions = listDueChoices(Math.max(now, task.dueAt)).map(({ preset, dueAt }) => ({
+    label: t(`crm.tasks.snoozePreset.${preset}`),
+    description: formatRelativeDayTime(dueAt, now),
+    icon: PRESET_ICONS[preset],
+    onPress: () => onSnooze(dueAt),
+  }));
   return (
     <ActionSheet
       title={t('crm.tasks.snoozeTitle', { title: task.title })}

@@ -50,7 +50,7 @@ export default memo(function TaskRow({ task, isLinkHidden, assigneeName }: Props
         onPress={() => openRecord({ collection: 'tasks', id: task.id })}
         style={styles.content}
       >
-        <AppText variant="bodyStrong" color={task.done ? 'muted' : 'text'} numberOfLines={2}>
+        <AppText variant="bodyStrong" color={task.done ? 'muted' : 'text'} numberOfLines={3}>
           {task.title}
         </AppText>
         {caption !== '' && (

@@ -17,6 +17,7 @@ export const crm = {
   everyone: 'Everyone',
   ownedBy: 'owner {{name}}',
   createQuotation: 'Create quotation',
+  optionalDetails: 'Optional details',
   useLocation: 'Use my location',
   day: { yesterday: 'Yesterday', today: 'Today', tomorrow: 'Tomorrow' },
   fields: {

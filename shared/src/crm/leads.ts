@@ -5,7 +5,7 @@ import type { RecordFields } from '../records/base';
 import { LEAD_STATUSES, type Lead, type LeadStatus } from '../records/crm';
 import { buildQueryToken, buildSearchTokens } from '../search';
 import type { Instant } from '../values';
-import { CONTACT_FIELD_SCHEMAS } from './buyers';
+import { CONTACT_FIELD_SCHEMAS, EMPTY_CONTACT } from './buyers';
 import { buildCompanyKey } from './duplicates';
 
 export const lostReasonSchema = buildOptionalTextSchema(300);
@@ -19,6 +19,14 @@ const leadFieldsSchema = z.object({
 });
 
 export type LeadInput = z.infer<typeof leadFieldsSchema>;
+
+export const EMPTY_LEAD_INPUT: LeadInput = {
+  ...EMPTY_CONTACT,
+  grades: [],
+  notes: '',
+  status: 'New',
+  lostReason: '',
+};
 
 const lostReasonCheck = z.refine<Partial<LeadInput>>(
   (input) => input.status !== 'Lost' || Boolean(input.lostReason),
@@ -69,11 +77,12 @@ export function buildLeadPatch(
   changes: Partial<LeadInput>,
   now: Instant,
 ): Partial<RecordFields<Lead>> {
-  const patch: Partial<RecordFields<Lead>> = pickChangedFields(lead, changes);
+  const isLost = (changes.status ?? lead.status) === 'Lost';
+  const patch: Partial<RecordFields<Lead>> = pickChangedFields(
+    lead,
+    isLost ? changes : { ...changes, lostReason: '' },
+  );
   if (patch.company || patch.grades) Object.assign(patch, buildSearchFields({ ...lead, ...patch }));
-  if (patch.status) {
-    patch.closedAt = isClosedStatus(patch.status) ? now : null;
-    if (patch.status !== 'Lost') patch.lostReason = '';
-  }
+  if (patch.status) patch.closedAt = isClosedStatus(patch.status) ? now : null;
   return patch;
 }

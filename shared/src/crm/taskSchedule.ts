@@ -6,7 +6,7 @@ import type { Instant } from '../values';
 
 const MORNING_HOUR = 9;
 
-export const DUE_PRESETS = ['oneHour', 'nextDay', 'threeDays', 'nextWeek'] as const;
+const DUE_PRESETS = ['oneHour', 'nextDay', 'threeDays', 'nextWeek'] as const;
 type DuePreset = (typeof DUE_PRESETS)[number];
 
 export type TaskGroup = 'overdue' | 'today' | 'upcoming' | 'done';
@@ -21,6 +21,15 @@ export function calculatePresetDueAt(preset: DuePreset, startAt: Instant): Insta
     nextWeek: nextMonday(startAt),
   };
   return dueDates[preset].setHours(MORNING_HOUR, 0, 0, 0);
+}
+
+/** The presets with distinct times. On a Friday, for one, `nextWeek` repeats `threeDays`. */
+export function listDueChoices(startAt: Instant): { preset: DuePreset; dueAt: Instant }[] {
+  const choices = DUE_PRESETS.map((preset) => ({
+    preset,
+    dueAt: calculatePresetDueAt(preset, startAt),
+  }));
+  return choices.filter((choice) => choice === choices.find(({ dueAt }) => dueAt === choice.dueAt));
 }
 
 export function isTaskOverdue(task: ScheduledTask, now: Instant): boolean {

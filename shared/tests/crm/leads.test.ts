@@ -1,24 +1,16 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { EMPTY_CONTACT } from '../../src/crm/buyers';
 import {
   buildLeadPatch,
   buildLeadQueryToken,
   buildNewLead,
+  EMPTY_LEAD_INPUT,
   leadInputSchema,
 } from '../../src/crm/leads';
 import { LEAD_STATUSES } from '../../src/records/crm';
 
 const NOW = Date.UTC(2027, 2, 5);
-const INPUT = {
-  ...EMPTY_CONTACT,
-  company: 'İzmir Çelik',
-  country: 'TR',
-  grades: ['Zorba'],
-  notes: '',
-  status: 'New',
-  lostReason: '',
-};
+const INPUT = { ...EMPTY_LEAD_INPUT, company: 'İzmir Çelik', country: 'TR', grades: ['Zorba'] };
 
 function buildLead(overrides = {}) {
   return buildNewLead({ ...INPUT, ...overrides }, 'owner-1', NOW - 1);
@@ -63,9 +55,9 @@ describe('lead search tokens', () => {
 
   it('stays within the 2,000 tokens that the rules allow', () => {
     const grades = Array.from({ length: 10 }, (_, index) => `Grade ${index}`);
-    const words = fc.array(fc.stringMatching(/^[a-z]{1,12}$/), { minLength: 8, maxLength: 30 });
+    const wordLists = fc.array(fc.stringMatching(/^[a-z]{1,12}$/), { minLength: 8, maxLength: 30 });
     fc.assert(
-      fc.property(words, (companyWords) => {
+      fc.property(wordLists, (companyWords) => {
         const lead = buildLead({ company: companyWords.join(' ').slice(0, 120), grades });
         expect(lead.searchTokens.length).toBeLessThanOrEqual(2000);
       }),
@@ -95,6 +87,10 @@ describe('buildLeadPatch', () => {
       closedAt: null,
       lostReason: '',
     });
+  });
+
+  it('drops a reason that was typed for a lead that stays open', () => {
+    expect(buildLeadPatch(buildLead(), { lostReason: 'Price' }, NOW)).toEqual({});
   });
 
   it('keeps closedAt set exactly while the lead is Won or Lost', () => {

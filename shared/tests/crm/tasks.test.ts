@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { buildNewTask, buildTaskPatch } from '../../src/crm/tasks';
-import { calculatePresetDueAt, DUE_PRESETS, getTaskGroup } from '../../src/crm/taskSchedule';
+import { calculatePresetDueAt, getTaskGroup, listDueChoices } from '../../src/crm/taskSchedule';
 import { HOUR_MS } from '../../src/dates';
 
 const NOW = Date.parse('2027-03-05T10:00Z');
@@ -107,12 +107,15 @@ describe('calculatePresetDueAt', () => {
 
     expect(calculatePresetDueAt(preset, Date.parse(startTime))).toBe(Date.parse(expected));
   });
+});
 
-  it('is always later than its start', () => {
-    const startTimes = fc.integer({ min: NOW, max: NOW + 9000 * HOUR_MS });
+describe('listDueChoices', () => {
+  it('gives distinct times that are all later than the start', () => {
     fc.assert(
-      fc.property(fc.constantFrom(...DUE_PRESETS), startTimes, (preset, startAt) => {
-        expect(calculatePresetDueAt(preset, startAt)).toBeGreaterThan(startAt);
+      fc.property(fc.integer({ min: NOW, max: NOW + 9000 * HOUR_MS }), (startAt) => {
+        const dueTimes = listDueChoices(startAt).map(({ dueAt }) => dueAt);
+        expect(new Set(dueTimes).size).toBe(dueTimes.length);
+        expect(Math.min(...dueTimes)).toBeGreaterThan(startAt);
       }),
     );
   });

@@ -6,7 +6,7 @@ export const customers = {
   save: 'Save customer',
   saved: 'Customer saved',
   export: 'Export customers',
-  kyc: 'KYC',
+  kycStatus: 'KYC {{status}}',
   openLead: 'Open the original lead',
   companyData: 'Company data',
   newContract: 'New contract',

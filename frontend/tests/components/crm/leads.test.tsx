@@ -4,8 +4,8 @@ import * as Location from 'expo-location';
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
 import { buildLead, buildMember, buildRecord, CURRENT_USER_ID } from '../../support/builders';
-import { advanceTime, renderApp } from '../../support/renderApp';
-import { buildTask, pressButton } from './support';
+import { advanceTime, pressButton, renderApp } from '../../support/renderApp';
+import { buildTask } from './support';
 
 jest.mock('expo-location', () => ({
   Accuracy: { Low: 2 },
@@ -157,6 +157,25 @@ describe('lead detail', () => {
 
     expect(screen.getAllByText('Offer 30 days', { includeHiddenElements: true })).toHaveLength(2);
     expect(screen.queryByRole('button', { name: 'Save note' })).toBeNull();
+  });
+
+  it('deletes a note after confirmation', async () => {
+    const deleteNote = jest.fn(() => null);
+    const lead = buildLead();
+    const note = buildRecord({
+      ownerId: CURRENT_USER_ID,
+      authorId: CURRENT_USER_ID,
+      linkedId: lead.id,
+      text: 'Wants 50 t',
+    });
+    await renderLead(lead, { records: { notes: [note] }, commands: { deleteNote } });
+
+    await pressButton(/Wants 50 t/);
+    await pressButton('Delete note');
+    expect(deleteNote).not.toHaveBeenCalled();
+    await pressButton('Delete note');
+
+    expect(deleteNote.mock.calls[0][0]).toEqual({ noteId: note.id });
   });
 
   it('says why a lead with a quotation cannot be deleted', async () => {

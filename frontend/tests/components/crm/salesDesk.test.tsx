@@ -1,8 +1,8 @@
 import { DAY_MS, HOUR_MS } from '@tonnebook/shared/dates';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { buildMember } from '../../support/builders';
-import { advanceTime, renderApp } from '../../support/renderApp';
-import { buildCustomer, buildTask, pressButton } from './support';
+import { advanceTime, pressButton, renderApp } from '../../support/renderApp';
+import { buildCustomer, buildTask } from './support';
 
 describe('customers', () => {
   it('takes the KYC filter from a link', async () => {

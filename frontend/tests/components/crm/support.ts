@@ -2,9 +2,7 @@ import { EMPTY_CONTACT } from '@tonnebook/shared/crm/buyers';
 import { buildNewCustomer } from '@tonnebook/shared/crm/customers';
 import { buildNewTask } from '@tonnebook/shared/crm/tasks';
 import { DAY_MS } from '@tonnebook/shared/dates';
-import { fireEvent, screen } from 'expo-router/testing-library';
 import { buildRecord, CURRENT_USER_ID } from '../../support/builders';
-import { advanceTime } from '../../support/renderApp';
 
 export function buildTask(overrides = {}) {
   const input = {
@@ -25,9 +23,4 @@ export function buildCustomer(overrides = {}) {
     ...overrides,
   };
   return buildRecord({ ...buildNewCustomer(input, CURRENT_USER_ID), ...overrides });
-}
-
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await advanceTime();
 }

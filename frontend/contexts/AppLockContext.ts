@@ -4,7 +4,7 @@ import { useRequiredContext } from './useRequiredContext';
 export interface AppLockPreference {
   /** `undefined` while storage is read. */
   isEnabled: boolean | undefined;
-  /** Changes the preference if the device's owner confirms it. */
+  /** Enabling takes effect only after a successful biometric check. */
   setEnabled(isEnabled: boolean): Promise<void>;
 }
 

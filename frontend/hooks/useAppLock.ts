@@ -64,7 +64,7 @@ export function useAppLock(): AppLockState {
     () => ({
       isEnabled,
       async setEnabled(nextIsEnabled) {
-        if (!(await verifyDeviceOwner())) return;
+        if (nextIsEnabled && !(await verifyDeviceOwner())) return;
         await storage.setItem(PREFERENCE_KEY, String(nextIsEnabled));
         setIsVerified(true);
         setIsEnabled(nextIsEnabled);

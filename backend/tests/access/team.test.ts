@@ -27,6 +27,7 @@ describeCommandAccess(
     refreshSession: 'no-member',
     previewInvitation: 'no-member',
     redeemInvitation: 'no-member',
+    releaseInvitedAddress: 'no-member',
     requestPasswordReset: 'no-member',
     requestOtp: {
       ...OWN_ACCOUNT_CASE,

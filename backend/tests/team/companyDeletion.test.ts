@@ -3,13 +3,13 @@ import { DAY_MS, HOUR_MS } from '@tonnebook/shared/dates';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { callCommand, callCommandWithOtp } from '../../../dev/fixtures/commands';
 import { listEmails } from '../../../dev/fixtures/inbox';
+import { requestPage } from '../../../dev/fixtures/pages';
 import { insertLead } from '../../../dev/fixtures/records';
 import { readEmailedUrl } from '../../../dev/fixtures/team';
 import { createTestTenant, type TestTenant } from '../../../dev/fixtures/testTenant';
 import { deleteDueCompanies } from '../../src/jobs/deleteDueCompanies';
 import { auth, firestore } from '../../src/services/firebase';
 import { storeMedia } from '../../src/services/media/mediaFiles';
-import { requestPage } from '../support/pages';
 import { getClientFirestore, setUpRules } from '../support/rules';
 import { addSecondAdmin, findDocumentsContaining, getOutcome } from './support';
 

@@ -3,6 +3,7 @@ import { DAY_MS } from '@tonnebook/shared/dates';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { callCommand, callCommandWithOtp } from '../../../dev/fixtures/commands';
 import { listEmails } from '../../../dev/fixtures/inbox';
+import { requestPage } from '../../../dev/fixtures/pages';
 import { patchRecord } from '../../../dev/fixtures/records';
 import { inviteMember, readEmailedInvitation } from '../../../dev/fixtures/team';
 import {
@@ -12,7 +13,6 @@ import {
 } from '../../../dev/fixtures/testTenant';
 import { TEST_PASSWORD } from '../../../dev/seed/logins';
 import { auth } from '../../src/services/firebase';
-import { requestPage } from '../support/pages';
 import { addSecondAdmin, callWithToken, createAuthAccount, getOutcome } from './support';
 
 let tenant: TestTenant;
@@ -122,6 +122,34 @@ describe('redeemInvitation', () => {
     const outcome = await redeemCode(await createAuthAccount(email), code, Date.now() + 7 * DAY_MS);
 
     expect(outcome).toBe('invitation-expired');
+  });
+});
+
+describe('releaseInvitedAddress', () => {
+  const releaseAddress = (code: string, now?: number) =>
+    getOutcome(callCommand(null, 'releaseInvitedAddress', { code }, { now }));
+
+  it('deletes an account without a company', async () => {
+    const { email, code } = await inviteMember(tenant.admin);
+    const { uid } = await createAuthAccount(email);
+
+    await releaseAddress(code);
+
+    expect(await getOutcome(auth.getUser(uid))).toBe('auth/user-not-found');
+  });
+
+  it("keeps the account of another company's member", async () => {
+    const { id, email } = (await createTestTenant()).trader;
+    const { code } = await inviteMember(tenant.admin, { email });
+
+    expect(await releaseAddress(code)).toBe('member-of-other-company');
+    expect(await getOutcome(auth.getUser(id))).toBe('success');
+  });
+
+  it('rejects an expired code', async () => {
+    const { code } = await inviteMember(tenant.admin);
+
+    expect(await releaseAddress(code, Date.now() + 7 * DAY_MS)).toBe('invitation-expired');
   });
 });
 

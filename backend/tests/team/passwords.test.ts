@@ -3,6 +3,7 @@ import type { Member } from '@tonnebook/shared/records/team';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { callCommand, callCommandWithOtp } from '../../../dev/fixtures/commands';
 import { listEmails } from '../../../dev/fixtures/inbox';
+import { requestPage } from '../../../dev/fixtures/pages';
 import { patchRecord } from '../../../dev/fixtures/records';
 import { readEmailedUrl } from '../../../dev/fixtures/team';
 import { createTestTenant, generateEmailAddress } from '../../../dev/fixtures/testTenant';
@@ -10,7 +11,6 @@ import { TEST_PASSWORD } from '../../../dev/seed/logins';
 import { auth } from '../../src/services/firebase';
 import { getCredentialReference } from '../../src/services/members';
 import { verifySecret } from '../../src/services/secretHashing';
-import { requestPage } from '../support/pages';
 import { canSignIn, getOutcome } from './support';
 
 const NEW_PASSWORD = ' çelik & 鉄 = 100% ';

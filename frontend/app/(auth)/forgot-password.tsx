@@ -2,11 +2,13 @@ import { teamCommands } from '@tonnebook/shared/commands/team';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import AccountEmailField from '../../components/account/AccountEmailField';
 import SignInLink from '../../components/account/SignInLink';
 import SubmitSection from '../../components/form/SubmitSection';
-import TextField from '../../components/form/TextField';
 import AuthScreen from '../../components/session/AuthScreen';
-import EmptyState from '../../components/ui/EmptyState';
+import AppText from '../../components/ui/AppText';
+import Column from '../../components/ui/Column';
+import IconCircle from '../../components/ui/IconCircle';
 import { useServices } from '../../contexts/ServicesContext';
 import { useAppForm } from '../../hooks/forms/useAppForm';
 
@@ -27,21 +29,20 @@ export default function ForgotPasswordScreen(): ReactElement {
   return (
     <AuthScreen subtitle={t('team.forgotPassword.subtitle')} links={<SignInLink />}>
       {recipientEmail ? (
-        <EmptyState
-          icon="mail-open-outline"
-          title={t('team.forgotPassword.sentTitle')}
-          message={t('team.forgotPassword.sentMessage', { email: recipientEmail })}
-          isCompact
-        />
+        <Column gap="sm" align="center" aria-live="polite">
+          <IconCircle icon="mail-open-outline" tone="primary" size={64} />
+          <AppText role="heading" variant="heading" align="center">
+            {t('team.forgotPassword.sentTitle')}
+          </AppText>
+          <AppText color="muted" align="center">
+            {t('team.forgotPassword.sentMessage', { email: recipientEmail })}
+          </AppText>
+        </Column>
       ) : (
         <>
-          <TextField
+          <AccountEmailField
             control={form.control}
             name="email"
-            label={t('common.email')}
-            icon="mail-outline"
-            kind="email"
-            autoComplete="email"
             returnKeyType="send"
             onSubmitEditing={form.submit}
           />

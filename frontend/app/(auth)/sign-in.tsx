@@ -5,9 +5,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { useStore } from 'zustand';
+import AccountEmailField from '../../components/account/AccountEmailField';
 import PasswordField from '../../components/form/PasswordField';
 import SubmitSection from '../../components/form/SubmitSection';
-import TextField from '../../components/form/TextField';
 import AuthScreen from '../../components/session/AuthScreen';
 import Button from '../../components/ui/Button';
 import Notice from '../../components/ui/Notice';
@@ -68,14 +68,7 @@ export default function SignInScreen(): ReactElement {
           action={{ label: t('common.continue'), onPress: () => router.push('/sign-up') }}
         />
       )}
-      <TextField
-        control={form.control}
-        name="email"
-        label={t('common.email')}
-        icon="mail-outline"
-        kind="email"
-        autoComplete="email"
-      />
+      <AccountEmailField control={form.control} name="email" />
       <PasswordField
         control={form.control}
         name="password"

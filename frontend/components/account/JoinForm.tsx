@@ -1,4 +1,5 @@
 import { teamCommands } from '@tonnebook/shared/commands/team';
+import { hasErrorCode } from '@tonnebook/shared/errors';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../contexts/ServicesContext';
@@ -26,7 +27,12 @@ export default function JoinForm({ invitation }: Props): ReactElement {
     defaultValues: { code, userName: '', password: '' },
     async onSubmit(input) {
       const credentials = { email, password: input.password };
-      await createOrResumeAccount(services.auth, credentials);
+      await createOrResumeAccount(services.auth, credentials).catch(async (error: unknown) => {
+        if (!hasErrorCode(error, 'email-in-use')) throw error;
+        // An abandoned sign-up, or someone else's, holds the address with another password.
+        await services.commands.executeCommand('releaseInvitedAddress', { code });
+        await services.auth.createAccount(credentials);
+      });
       await services.commands.executeCommand('redeemInvitation', input);
       await signInMember(services, controller, credentials);
     },

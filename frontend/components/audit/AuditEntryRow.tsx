@@ -33,7 +33,7 @@ export default memo(function AuditEntryRow({ entry, context }: AuditEntryProps):
       )}
       <Row gap="xs" isSpread isWrapping>
         <AppText variant="label" color="muted">
-          {context.getMemberName(entry.userId)}
+          {t('team.audit.byActor', { name: context.getMemberName(entry.userId) })}
         </AppText>
         <AppText variant="caption" color="muted" isNumeric>
           {formatDateTime(entry.createdAt)}

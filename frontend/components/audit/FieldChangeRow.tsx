@@ -1,27 +1,27 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { RADII, SPACING, type Theme } from '../../constants/theme';
 import { useStyles } from '../../contexts/ThemeContext';
 import type { FieldChange } from '../../services/audit/fieldChanges';
 import AppText from '../ui/AppText';
 import Column from '../ui/Column';
-import Row from '../ui/Row';
 
 const SIDES = ['before', 'after'] as const;
+const MAX_SIDE_BY_SIDE_LENGTH = 14;
 
 type Props = { change: FieldChange };
 
-/** The two values stand side by side when they fit, and one above the other when they do not. */
 export default function FieldChangeRow({ change }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const isSideBySide = SIDES.every((side) => change[side].length <= MAX_SIDE_BY_SIDE_LENGTH);
   return (
     <Column gap="sm" style={styles.change}>
       <AppText variant="bodyStrong">{change.label}</AppText>
-      <Row isWrapping style={styles.values}>
+      <View style={[styles.values, isSideBySide && styles.sideBySide]}>
         {SIDES.map((side) => (
-          <Column key={side} style={[styles.value, styles[side]]}>
+          <Column key={side} style={[styles.value, styles[side], isSideBySide && styles.half]}>
             <AppText variant="smallStrong" color={side === 'after' ? 'primary' : 'muted'}>
               {t(`team.audit.${side}`)}
             </AppText>
@@ -30,7 +30,7 @@ export default function FieldChangeRow({ change }: Props): ReactElement {
             </AppText>
           </Column>
         ))}
-      </Row>
+      </View>
     </Column>
   );
 }
@@ -38,11 +38,10 @@ export default function FieldChangeRow({ change }: Props): ReactElement {
 const createStyles = (theme: Theme) =>
   StyleSheet.create({
     change: { paddingVertical: SPACING.md },
-    values: { alignItems: 'stretch' },
+    values: { gap: SPACING.sm },
+    sideBySide: { flexDirection: 'row' },
+    half: { flex: 1 },
     value: {
-      flexGrow: 1,
-      minWidth: '48%',
-      maxWidth: '100%',
       paddingVertical: SPACING.sm,
       paddingHorizontal: SPACING.md,
       borderRadius: RADII.control,

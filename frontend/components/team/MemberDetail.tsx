@@ -31,7 +31,7 @@ export default function MemberDetail({ member }: Props): ReactElement {
   const members = useMembers().data;
   const roleOptions = useRoleOptions();
   const roleSheet = useSheetState();
-  const reassignSheet = useSheetState(`reassignWork:${member.id}`);
+  const reassignSheet = useSheetState();
   const { changeRoleAction, deactivateAction, reactivateAction } = useMemberActions(
     member,
     reassignSheet.open,

@@ -13,6 +13,7 @@ type PathResolver = (entry: AuditEntry) => string | undefined;
 const getDetailPath: PathResolver = ({ action, entity, entityId }) =>
   action === 'delete' ? undefined : `/${entity}/${entityId}`;
 const getReceivablePath: PathResolver = ({ subject }) => `/receivables/${subject.receivableId}`;
+const getMetalPath: PathResolver = ({ subject }) => `/prices/${subject.metal}`;
 const getLinkedPath: PathResolver = ({ subject: { linkedType, linkedId } }) =>
   linkedType && `/${LINKED_COLLECTIONS[linkedType]}/${linkedId}`;
 
@@ -29,11 +30,11 @@ const SCREEN_PATHS: Record<AuditedCollection, string | PathResolver> = {
   receivables: getDetailPath,
   payments: getReceivablePath,
   creditNotes: getReceivablePath,
-  priceEntries: '/prices',
-  priceQuotes: '/prices',
+  priceEntries: getMetalPath,
+  priceQuotes: getMetalPath,
   exchangeRates: '/exchange-rates',
   grades: '/grades',
-  commissionPolicies: '/commission-policies',
+  commissionPolicies: ({ subject }) => `/commission-policies/${subject.traderId}`,
   commissionMonths: '/commission',
   commissionLines: '/commission',
   commissionPayouts: '/commission',
@@ -54,12 +55,13 @@ export function getRecordTypeName(entity: string): string {
   return i18n.t(isAuditedCollection(entity) ? `team.audit.type.${entity}` : 'team.audit.record');
 }
 
-/** Names the audited record, such as `SC-0012 / 2`, or `Omar Haddad · March 2027`. */
+/** Names the audited record, such as `SC-0012 · Shipment 2` or `Omar Haddad · March 2027`. */
 export function getRecordName(
   { entity, entityLabel, subject }: AuditEntry,
   { getMemberName }: AuditContext,
 ): string {
-  if (entity === 'shipments') return `${entityLabel} / ${subject.sequenceNumber}`;
+  if (entity === 'shipments')
+    return `${entityLabel} · ${i18n.t('shipments.numbered', { sequenceNumber: subject.sequenceNumber })}`;
   if (entityLabel) return entityLabel;
   return [
     subject.traderId && getMemberName(subject.traderId),

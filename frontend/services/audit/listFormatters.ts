@@ -1,3 +1,4 @@
+import { formatKilograms } from '@tonnebook/shared/deals/shipmentCargo';
 import { formatDate, formatPercent } from '@tonnebook/shared/format';
 import type { CreditAllocation } from '@tonnebook/shared/records/billing';
 import type { PricePoint } from '@tonnebook/shared/records/price';
@@ -42,8 +43,8 @@ export const LIST_FORMATTERS: Record<ListFieldName, ValueFormatter<LabelledText[
       label: i18n.t('team.audit.container.label', { number }),
       text: i18n.t(seal ? 'team.audit.container.sealed' : 'team.audit.container.unsealed', {
         seal,
-        grossKg,
-        tareKg,
+        gross: formatKilograms(grossKg),
+        tare: formatKilograms(tareKg),
       }),
     })),
   allocations: (allocations: CreditAllocation[], context) =>

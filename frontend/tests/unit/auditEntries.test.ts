@@ -83,7 +83,7 @@ describe('getRecordName', () => {
     ['commissionPayouts', '', { traderId: 'user-1', month: '2026-03' }, 'Omar Haddad · March 2026'],
     ['priceEntries', '', { metal: 'copper', month: '2026-03' }, 'Copper · March 2026'],
     ['exchangeRates', '', { fromCurrency: 'USD', toCurrency: 'AED' }, 'USD/AED'],
-    ['shipments', 'SC-0012', { traderId: 'user-1', sequenceNumber: 2 }, 'SC-0012 / 2'],
+    ['shipments', 'SC-0012', { traderId: 'user-1', sequenceNumber: 2 }, 'SC-0012 · Shipment 2'],
   ])('names a record of %s', (entity, entityLabel, subject, expected) => {
     expect(getRecordName(buildEntry({ entity, entityLabel, subject }), CONTEXT)).toBe(expected);
   });

@@ -51,6 +51,12 @@ export const teamCommands = {
     input: z.object({ code: invitationCodeSchema }),
     result: declareResult<InvitationPreview>(),
   }),
+  /** Deletes an Auth account that holds the invited address and belongs to no company. */
+  releaseInvitedAddress: defineCommand({
+    access: 'public',
+    input: z.object({ code: invitationCodeSchema }),
+    result: declareResult(),
+  }),
   /** Adds the caller to the inviting company. A no-op for the caller who already redeemed `code`. */
   redeemInvitation: defineCommand({
     access: 'authenticated',

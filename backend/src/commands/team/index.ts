@@ -6,6 +6,7 @@ import { inviteMember } from './inviteMember';
 import { previewInvitation } from './previewInvitation';
 import { reactivateMember } from './reactivateMember';
 import { redeemInvitation } from './redeemInvitation';
+import { releaseInvitedAddress } from './releaseInvitedAddress';
 import { requestCompanyDeletion } from './requestCompanyDeletion';
 import { requestPasswordReset } from './requestPasswordReset';
 import { resendInvitation } from './resendInvitation';
@@ -22,6 +23,7 @@ export const teamHandlers = {
   previewInvitation,
   reactivateMember,
   redeemInvitation,
+  releaseInvitedAddress,
   requestCompanyDeletion,
   requestPasswordReset,
   resendInvitation,

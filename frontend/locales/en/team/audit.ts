@@ -24,6 +24,7 @@ export const audit = {
   },
   action: { create: 'Created', update: 'Changed', delete: 'Deleted' },
   actor: 'By',
+  byActor: 'By {{name}}',
   time: 'When',
   section: { create: 'Created with', update: 'What changed', delete: 'What it held' },
   before: 'Before',
@@ -98,8 +99,8 @@ export const audit = {
   },
   container: {
     label: 'Container {{number}}',
-    sealed: 'Gross {{grossKg}} kg, tare {{tareKg}} kg, seal {{seal}}',
-    unsealed: 'Gross {{grossKg}} kg, tare {{tareKg}} kg',
+    sealed: 'Gross {{gross}}, tare {{tare}}, seal {{seal}}',
+    unsealed: 'Gross {{gross}}, tare {{tare}}',
   },
   allocation: 'Applied to {{receivableNumber}}',
 };

@@ -2,8 +2,7 @@ import { AppError } from '@tonnebook/shared/errors';
 import { authenticateAsync, isEnrolledAsync } from 'expo-local-authentication';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
-import { advanceTime, renderApp } from '../../support/renderApp';
-import { pressButton } from './interactions';
+import { advanceTime, pressButton, renderApp } from '../../support/renderApp';
 
 jest.mock('expo-local-authentication', () => ({
   authenticateAsync: jest.fn(),
@@ -92,6 +91,17 @@ describe('app lock', () => {
     expect(screen.getByText('Appearance')).toBeOnTheScreen();
   });
 
+  it('can be turned off after biometrics were removed from the device', async () => {
+    const { storage } = await renderWithLock();
+    const toggle = await screen.findByLabelText('App lock');
+    setBiometricResult(false);
+
+    fireEvent(toggle, 'valueChange', false);
+    await advanceTime();
+
+    expect(storage.entries.get('isAppLockEnabled')).toBe('false');
+  });
+
   it('hides the content in the app switcher', async () => {
     await renderWithLock();
     await screen.findByText('Appearance');
@@ -140,18 +150,26 @@ describe('signed-out screens', () => {
     expect(await screen.findByText(/If omar@test.example has an account/)).toBeOnTheScreen();
   });
 
-  it('creates the account of an invitation link with the invited address', async () => {
+  it('joins by a link although an abandoned account holds the invited address', async () => {
     const email = 'yusuf@test.example';
     const preview = { companyName: 'Gulf Metals FZE', inviterName: 'Asha', email, role: 'Trader' };
+    const redeemInvitation = jest.fn();
     const { auth } = await renderApp('/join?code=ABCD-EFGH-2345', {
       member: null,
-      commands: { previewInvitation: () => preview },
+      commands: {
+        previewInvitation: () => preview,
+        releaseInvitedAddress: () => auth.createAccount.mockResolvedValue(undefined),
+        redeemInvitation,
+      },
     });
+    auth.createAccount.mockRejectedValue(new AppError('email-in-use', ''));
+    auth.signIn.mockRejectedValueOnce(new AppError('invalid-credentials', ''));
     fireEvent.changeText(await screen.findByLabelText('Your name'), 'Yusuf Kaya');
     fireEvent.changeText(screen.getByLabelText('Password'), 'zorba-to-mundra');
 
     await pressButton('Join company');
 
-    expect(auth.createAccount).toHaveBeenCalledWith({ email, password: 'zorba-to-mundra' });
+    expect(auth.createAccount).toHaveBeenLastCalledWith({ email, password: 'zorba-to-mundra' });
+    expect(redeemInvitation).toHaveBeenCalledTimes(1);
   });
 });

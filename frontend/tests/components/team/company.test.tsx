@@ -2,8 +2,7 @@ import { AppError } from '@tonnebook/shared/errors';
 import { getStringAsync } from 'expo-clipboard';
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { buildMember, CURRENT_USER_ID } from '../../support/builders';
-import { advanceTime, renderApp } from '../../support/renderApp';
-import { pressButton } from './interactions';
+import { advanceTime, pressButton, renderApp } from '../../support/renderApp';
 
 jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
 
@@ -41,6 +40,13 @@ it.each([
 });
 
 describe('users and roles', () => {
+  async function submitInvitation(role: string) {
+    await pressButton(/Invite user/);
+    fireEvent.changeText(screen.getByLabelText('Email'), 'yusuf@test.example');
+    fireEvent.press(screen.getByRole('radio', { name: role }));
+    await pressButton('Send invitation');
+  }
+
   it('resends an expired invitation', async () => {
     const resendInvitation = jest.fn();
     await renderApp('/users', { records, commands: { resendInvitation } });
@@ -56,13 +62,27 @@ describe('users and roles', () => {
     ['Manager', /This needs a connection/],
   ])('answers an offline invitation of a %s with %s', async (role, expectedText) => {
     await renderApp('/users', { isConnected: false });
-    await pressButton(/Invite user/);
-    fireEvent.changeText(screen.getByLabelText('Email'), 'yusuf@test.example');
-    fireEvent.press(screen.getByRole('radio', { name: role }));
 
-    await pressButton('Send invitation');
+    await submitInvitation(role);
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('asks an unverified founder for two codes to invite a Manager', async () => {
+    const requestOtp = jest.fn(() => ({ attemptsLeft: 5 }));
+    await renderApp('/users', {
+      member: { isEmailVerified: false },
+      commands: { requestOtp, verifyEmail: () => null },
+    });
+    await submitInvitation('Manager');
+
+    fireEvent.changeText(await screen.findByLabelText('One-time code'), '042917');
+
+    await screen.findByText('Invite yusuf@test.example as Manager');
+    expect(requestOtp.mock.calls.map(([{ commandName }]) => commandName)).toEqual([
+      'verifyEmail',
+      'inviteMember',
+    ]);
   });
 
   it('offers no role change or deactivation for the only Admin', async () => {

@@ -23,6 +23,7 @@ const LINK_TOKEN = 'secret-link-token';
 const LINK_MESSAGE = {
   button: { label: 'Open', url: `https://pages.example/kyc/${LINK_TOKEN}` },
   paragraphs: [`Or enter ${LINK_TOKEN}`],
+  code: LINK_TOKEN,
   containsSecret: true,
 };
 
@@ -82,6 +83,23 @@ describe('a failed email', () => {
     });
   });
 
+  it.each([
+    [550, 1],
+    [451, 0],
+  ])(
+    'with SMTP reply %i gives the sender %i notifications',
+    async (responseCode, expectedCount) => {
+      const { id } = await sendFailingMessage(responseCode);
+
+      expect(await tenant.records.listRecords({ collection: 'notifications' })).toMatchObject(
+        Array(expectedCount).fill({
+          recipientId: tenant.trader.id,
+          link: { collection: 'emailLogs', id },
+        }),
+      );
+    },
+  );
+
   it('keeps its link token out of Firestore and the function log', async () => {
     await sendFailingMessage(451, LINK_MESSAGE);
 
@@ -93,7 +111,7 @@ describe('a failed email', () => {
     );
   });
 
-  it('is not stored at all when it holds a code', async () => {
+  it('is not stored at all when it holds only a one-time code', async () => {
     await sendFailingMessage(451, { code: '123456', containsSecret: true });
 
     expect(await readStoredBytes()).toHaveLength(0);

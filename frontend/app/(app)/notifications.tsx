@@ -44,6 +44,7 @@ export default function NotificationsScreen(): ReactElement {
     >
       <RecordList
         list={notifications}
+        shape="cards"
         header={
           permission === 'undetermined' ? (
             <Notice

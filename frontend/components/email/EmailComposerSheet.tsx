@@ -3,6 +3,7 @@ import type { EncodedFile } from '@tonnebook/shared/files';
 import type { RecordLink } from '@tonnebook/shared/records/base';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useSession } from '../../contexts/SessionContext';
 import { useQueuedForm } from '../../hooks/forms/useQueuedForm';
 import { getEmailDraftKey, useEmailWrite, useSenderVerification } from '../../hooks/useEmails';
@@ -63,8 +64,11 @@ export default function EmailComposerSheet({
         label={t('messaging.fields.body')}
         hint={t('messaging.composer.replyHint', { email: member.email })}
         multiline
+        style={styles.body}
       />
       {attachment && <AttachmentRow fileName={attachment.fileName} />}
     </FormSheet>
   );
 }
+
+const styles = StyleSheet.create({ body: { minHeight: 180 } });

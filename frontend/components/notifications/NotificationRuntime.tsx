@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useServices } from '../../contexts/ServicesContext';
 import { useMarkNotificationsRead } from '../../hooks/useNotifications';
 import { useReminderDelivery } from '../../hooks/useReminderDelivery';
-import { openRecord } from '../../utils/navigation';
+import { openNotificationLink } from './openNotificationLink';
 
 /** Delivers reminders and opens tapped notifications. Mount it once, after the signed-in stack. */
 export default function NotificationRuntime(): null {
@@ -14,7 +14,7 @@ export default function NotificationRuntime(): null {
   useEffect(
     () =>
       notifications.subscribeToTaps(({ link, notificationId }) => {
-        if (link) openRecord(link);
+        if (link) openNotificationLink(link);
         else router.push('/notifications');
         if (notificationId) markRead(notificationId).catch(console.warn);
       }),

@@ -1,5 +1,5 @@
 import { idSchema } from '@tonnebook/shared/fieldSchemas';
-import { NOTIFICATION_CHANNEL_ID, recordLinkSchema } from '@tonnebook/shared/notifications';
+import { NOTIFICATION_CHANNEL_ID, notificationLinkSchema } from '@tonnebook/shared/notifications';
 import Constants from 'expo-constants';
 import * as Notifications from 'expo-notifications';
 import { Linking } from 'react-native';
@@ -12,7 +12,7 @@ import type {
 } from '../notifications/notificationService';
 
 const tapSchema = z.object({
-  link: recordLinkSchema.nullable().catch(null),
+  link: notificationLinkSchema.nullable().catch(null),
   notificationId: idSchema.optional(),
 });
 

@@ -28,10 +28,12 @@ export interface EmailLog extends RecordBase {
   retryExpiresAt: Instant | null;
 }
 
+export type NotificationLink = RecordLink | { collection: 'emailLogs'; id: string };
+
 export interface UserNotification extends RecordBase {
   recipientId: string;
   title: string;
   body: string;
-  link: RecordLink | null;
+  link: NotificationLink | null;
   isRead: boolean;
 }

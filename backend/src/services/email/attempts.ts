@@ -1,9 +1,11 @@
 /** An attempt takes a lease in a transaction, sends outside it, and then records the result. */
 import type { EmailOutcome } from '@tonnebook/shared/commands/messaging';
 import { MINUTE_MS } from '@tonnebook/shared/dates';
+import { SYSTEM_ACTOR_ID } from '@tonnebook/shared/records/base';
 import type { EmailFailure, EmailLog } from '@tonnebook/shared/records/messaging';
 import type { Instant } from '@tonnebook/shared/values';
 import type { WriteContext } from '../context';
+import { createNotification } from '../notifications/createNotification';
 import { runRecordTransaction, type RecordTransaction } from '../recordTransaction';
 import type { RenderedEmail } from './message';
 import { readOutboxEmail, removeOutboxEmail } from './outbox';
@@ -35,21 +37,35 @@ function getRetryTime(failure: EmailFailure, attemptCount: number, now: Instant)
     : null;
 }
 
+function notifyOfFailure(transaction: RecordTransaction, log: EmailLog): void {
+  createNotification(transaction, {
+    recipientId: log.senderId,
+    title: 'Your email wasn’t sent',
+    body: `${log.to} · ${log.subject}`,
+    link: { collection: 'emailLogs', id: log.id },
+  });
+}
+
 async function recordAttempt(
-  context: WriteContext,
+  { tenantId, actorId, now }: WriteContext,
   log: EmailLog,
   result: SmtpResult,
 ): Promise<EmailOutcome> {
   const { failure } = result;
   const status = failure ? 'Failed' : 'Sent';
   const canRetry = failure !== null && log.retryExpiresAt !== null;
-  await runRecordTransaction(context, async (transaction) => {
+  const nextAttemptAt = canRetry ? getRetryTime(failure, log.attemptCount, now) : null;
+  // The app shows the result of the Retry button itself.
+  const isManualRetry = log.attemptCount > 1 && actorId !== SYSTEM_ACTOR_ID;
+
+  await runRecordTransaction({ tenantId, actorId: SYSTEM_ACTOR_ID, now }, async (transaction) => {
     if (!canRetry) await removeOutboxEmail(transaction, log.id);
+    else if (nextAttemptAt === null && !isManualRetry) notifyOfFailure(transaction, log);
     transaction.updateRecord('emailLogs', log.id, {
       ...result,
       status,
-      sentAt: failure ? null : context.now,
-      nextAttemptAt: canRetry ? getRetryTime(failure, log.attemptCount, context.now) : null,
+      sentAt: failure ? null : now,
+      nextAttemptAt,
       retryExpiresAt: canRetry ? log.retryExpiresAt : null,
     });
   });

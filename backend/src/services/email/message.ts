@@ -15,7 +15,7 @@ export interface EmailMessage {
   /** Written to the email log, so it must hold no code or token. */
   subject: string;
   paragraphs: string[];
-  /** Shown in large type. The user asks for a new code, so such an email is never stored for retry. */
+  /** Shown in large type. Without `button` it is a short-lived code, and is not stored for retry. */
   code?: string;
   button?: { label: string; url: string };
   attachments?: EncodedFile[];

@@ -32,7 +32,7 @@ function buildLogFields(
     sentAt: null,
     providerId: null,
     failure: null,
-    retryExpiresAt: message.code ? null : now + OUTBOX_LIFETIME_MS,
+    retryExpiresAt: message.code && !message.button ? null : now + OUTBOX_LIFETIME_MS,
     ...buildLease(1, now),
   };
 }

@@ -5,6 +5,8 @@ import type { Tenant } from '@tonnebook/shared/records/team';
 import { getPublicMediaUrl } from '../media/mediaUrls';
 import type { EmailContext, EmailMessage, RenderedEmail } from './message';
 
+/** A longer code does not fit a narrow phone in large type. */
+const MAX_LARGE_CODE_LENGTH = 8;
 const FONT_STYLE = 'font-family: -apple-system, Segoe UI, Roboto, Helvetica, Arial, sans-serif';
 const SMALL_TEXT_STYLE = 'font-size: 13px; line-height: 19px; color: #475569';
 
@@ -46,8 +48,12 @@ function renderParagraph(paragraph: string): SafeHtml {
 }
 
 function renderCode(code: string): SafeHtml {
+  const sizeStyle =
+    code.length > MAX_LARGE_CODE_LENGTH
+      ? 'font-size: 18px'
+      : 'font-size: 32px; letter-spacing: 8px';
   return html`<p
-    style="margin: 24px 0 0; padding: 20px 0; border-radius: 12px; background: #f1f5f9; font-size: 32px; font-weight: 700; letter-spacing: 8px; text-align: center"
+    style="margin: 24px 0 0; padding: 20px 0; border-radius: 12px; background: #f1f5f9; ${sizeStyle}; font-weight: 700; text-align: center"
   >
     ${code}
   </p>`;

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
+import { buildQuotation } from '../../support/quotationBuilders';
 import { advanceTime, pressButton, renderApp } from '../../support/renderApp';
 
 const PNG_BASE64 = 'iVBORw0KGgoA';
@@ -50,6 +51,29 @@ it('deletes the stored file of a removed logo', async () => {
   await pressButton('Save branding');
 
   expect(removeFile).toHaveBeenCalledWith('stored-logo');
+});
+
+it('prints the logo on a PDF after an offline restart', async () => {
+  const quotation = buildQuotation({ status: 'Sent' });
+  const url = `/quotations/${quotation.id}/pdf`;
+  const options = { tenant: { logoUrl: 'stored-logo' }, records: { quotations: [quotation] } };
+  const { storage } = await renderApp(url, {
+    ...options,
+    prepareServices: ({ media }) =>
+      void jest
+        .spyOn(media, 'read')
+        .mockResolvedValue({ mimeType: 'image/png', base64: PNG_BASE64 }),
+  });
+  screen.unmount();
+  const { files } = await renderApp(url, {
+    ...options,
+    isConnected: false,
+    prepareServices: (services) => void Object.assign(services, { storage }),
+  });
+
+  await pressButton('Save to phone');
+
+  expect(files.saveFile.mock.lastCall[0].html).toContain(`data:image/png;base64,${PNG_BASE64}`);
 });
 
 it('disables a locked base currency', async () => {

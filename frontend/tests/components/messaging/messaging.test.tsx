@@ -2,7 +2,9 @@ import { DAY_MS, HOUR_MS } from '@tonnebook/shared/dates';
 import { AppError } from '@tonnebook/shared/errors';
 import { act, screen } from 'expo-router/testing-library';
 import { buildLead, CURRENT_USER_ID } from '../../support/builders';
+import { buildQuotation } from '../../support/quotationBuilders';
 import { advanceTime, pressButton, renderApp } from '../../support/renderApp';
+import { buildTask } from '../crm/support';
 
 const PUSH_TOKEN = 'ExponentPushToken[phone]';
 const lead = buildLead({ id: 'lead-1' });
@@ -28,19 +30,9 @@ function buildEmailLog(overrides = {}) {
   };
 }
 
-function buildTask(hoursAhead: number, overrides = {}) {
-  return {
-    id: `task-${hoursAhead}`,
-    title: `Call in ${hoursAhead} h`,
-    assigneeId: CURRENT_USER_ID,
-    dueAt: Date.now() + hoursAhead * HOUR_MS,
-    done: false,
-    isReminderPending: true,
-    linkedType: null,
-    linkedId: null,
-    linkedLabel: '',
-    ...overrides,
-  };
+function buildDueTask(hoursAhead: number, overrides = {}) {
+  const dueAt = Date.now() + hoursAhead * HOUR_MS;
+  return buildTask({ title: `Call in ${hoursAhead} h`, dueAt, ...overrides });
 }
 
 function renderWithPermission(
@@ -59,6 +51,27 @@ function renderWithPermission(
 function listScheduledTitles({ notifications }) {
   return notifications.replaceLocalReminders.mock.lastCall[0].map(({ title }) => title);
 }
+
+it('sends an email that was composed offline, with its PDF, after reconnecting', async () => {
+  const sendComposedEmail = jest.fn();
+  const quotation = buildQuotation({ status: 'Sent' });
+  const services = await renderApp(`/quotations/${quotation.id}/pdf`, {
+    records: { quotations: [quotation] },
+    commands: { sendComposedEmail },
+    isConnected: false,
+  });
+  await pressButton('Email PDF');
+  fireEvent.changeText(screen.getByLabelText('To'), 'rahul@mundra.example');
+  await pressButton('Send email');
+  expect(sendComposedEmail).not.toHaveBeenCalled();
+
+  await act(async () => services.network.setConnected(true));
+  await advanceTime();
+
+  expect(sendComposedEmail.mock.calls).toMatchObject([
+    [{ to: 'rahul@mundra.example', attachment: { base64: btoa('%PDF-1.4') } }, {}],
+  ]);
+});
 
 describe('the email log', () => {
   it('shows a Trader only their own emails', async () => {
@@ -128,6 +141,15 @@ describe('notifications', () => {
     );
   });
 
+  it('opens a failed email from its notification', async () => {
+    const link = { collection: 'emailLogs', id: 'email-1' };
+    await renderApp('/notifications', { records: { notifications: [{ ...notification, link }] } });
+
+    await pressButton(/Mundra Alloys/);
+
+    expect(screen).toHavePathname('/email-log/email-1');
+  });
+
   it('opens the record of the tap that launched the app', async () => {
     await renderApp('/', {
       records: { leads: [lead] },
@@ -154,6 +176,20 @@ describe('notifications', () => {
     expect(attachPushToken).toHaveBeenCalledWith({ token: PUSH_TOKEN }, expect.anything());
   });
 
+  it('asks for the permission at the first saved task and not again', async () => {
+    const { notifications } = await renderApp('/tasks');
+    notifications.requestPermission.mockResolvedValue(undefined);
+    expect(notifications.requestPermission).not.toHaveBeenCalled();
+
+    for (const title of ['Call Rahul', 'Call Deniz']) {
+      await pressButton('Add task');
+      fireEvent.changeText(screen.getByLabelText('What needs doing'), title);
+      await pressButton('Save task');
+    }
+
+    expect(notifications.requestPermission).toHaveBeenCalledTimes(1);
+  });
+
   it('links to Settings when the permission is denied', async () => {
     const services = await renderWithPermission('/notifications', { permission: 'denied' });
 
@@ -166,10 +202,10 @@ describe('notifications', () => {
 describe('local reminders', () => {
   it("cover only the user's open, future tasks", async () => {
     const tasks = [
-      buildTask(-1),
-      buildTask(1),
-      buildTask(2, { done: true }),
-      buildTask(3, { assigneeId: 'user-2' }),
+      buildDueTask(-1),
+      buildDueTask(1),
+      buildDueTask(2, { done: true }),
+      buildDueTask(3, { assigneeId: 'user-2' }),
     ];
 
     const services = await renderWithPermission('/notifications', { records: { tasks } });
@@ -177,8 +213,21 @@ describe('local reminders', () => {
     expect(listScheduledTitles(services)).toEqual(['Call in 1 h']);
   });
 
-  it('are the nearest 50', async () => {
-    const tasks = Array.from({ length: 55 }, (_, index) => buildTask(55 - index));
+  it('are not cancelled when the server handles the same reminder', async () => {
+    const task = buildDueTask(1);
+    const { database, notifications } = await renderWithPermission('/notifications', {
+      records: { tasks: [task] },
+    });
+    notifications.replaceLocalReminders.mockClear();
+
+    act(() => database.putRecord('tasks', { id: task.id, isReminderPending: false }));
+    await advanceTime();
+
+    expect(notifications.replaceLocalReminders).not.toHaveBeenCalled();
+  });
+
+  it('are the nearest 50, however many tasks are overdue', async () => {
+    const tasks = Array.from({ length: 110 }, (_, index) => buildDueTask(55 - index));
 
     const services = await renderWithPermission('/notifications', { records: { tasks } });
 
@@ -193,7 +242,7 @@ describe('local reminders', () => {
     const services = await renderWithPermission('/notifications', {
       pushToken: PUSH_TOKEN,
       commands,
-      records: { tasks: [buildTask(1)] },
+      records: { tasks: [buildDueTask(1)] },
     });
 
     expect(listScheduledTitles(services)).toEqual(expectedTitles);

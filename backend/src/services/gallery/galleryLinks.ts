@@ -10,11 +10,11 @@ const SLUG_RANDOM_BYTE_COUNT = 4;
 
 /** The random suffix keeps slugs unique, and stops one company from claiming another's link. */
 function generateSlug(text: string): string {
-  const words =
+  const slugSegments =
     buildSearchKey(text)
       .slice(0, MAX_SLUG_TEXT_LENGTH)
       .match(/[a-z0-9]+/g) ?? [];
-  return [...words, randomBytes(SLUG_RANDOM_BYTE_COUNT).toString('hex')].join('-');
+  return [...slugSegments, randomBytes(SLUG_RANDOM_BYTE_COUNT).toString('hex')].join('-');
 }
 
 /** Returns the gallery's URL, or that of a page below it. */

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 import { Linking, Platform, Share } from 'react-native';
 import { buildLead } from '../../support/builders';
 import { advanceTime, pressButton, renderApp } from '../../support/renderApp';

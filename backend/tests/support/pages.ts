@@ -1,1 +1,0 @@
-export { requestPage } from '../../../dev/fixtures/pages';

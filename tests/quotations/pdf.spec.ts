@@ -127,4 +127,18 @@ test.describe('quotation PDF', { tag: '@quotations' }, () => {
     expect(sharedTypes).toEqual(['application/pdf']);
     await expect(getText(page, 'Quotation marked as sent')).toBeVisible();
   });
+
+  test('offers to save the PDF in a browser without a share menu', async ({ page, tenant }) => {
+    await page.addInitScript(() => {
+      navigator.canShare = () => false;
+    });
+    const { id, number } = await createQuotation(tenant.trader, await insertLead(tenant.trader));
+    await signInAs(page, tenant.trader, `/quotations/${id}/pdf`);
+
+    await getButton(page, 'Share').click();
+
+    await expect(getText(page, 'This browser can’t share this file')).toBeVisible();
+    await captureScreen(page, 'quotations/no-share-menu');
+    expect((await saveAsPdf(page)).text).toContain(number);
+  });
 });

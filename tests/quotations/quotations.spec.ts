@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import { addDays, DAY_MS, getBusinessDate } from '@tonnebook/shared/dates';
 import { formatDate } from '@tonnebook/shared/format';
 import { expireQuotations } from '../../backend/src/jobs/expireQuotations';
@@ -6,11 +5,11 @@ import { enterExchangeRate, enterPrices } from '../../dev/fixtures/prices';
 import { buildFixedLine, buildLmeLine, createQuotation } from '../../dev/fixtures/quotations';
 import { insertLead } from '../../dev/fixtures/records';
 import {
+  chooseMenuAction,
   getButton,
   getText,
   getTextField,
   getTopSheet,
-  openPath,
   openTab,
   pickOption,
   signInAs,
@@ -24,11 +23,6 @@ const LIST_PATH = '/deals?segment=quotations';
 
 function getToday() {
   return getBusinessDate(Date.now(), 'Asia/Dubai');
-}
-
-async function chooseMenuAction(page: Page, name: string | RegExp) {
-  await getButton(page, 'More actions').click();
-  await getButton(getTopSheet(page), name).click();
 }
 
 test.describe('quotations', { tag: '@quotations' }, () => {
@@ -103,6 +97,7 @@ test.describe('quotations', { tag: '@quotations' }, () => {
     await pickOption(page, 'Payment', '20% advance');
     await expect(getText(page, '8,706.56 USD/t')).toBeVisible();
     await expect(getText(page, 'USD 378,914.00')).toBeVisible();
+    await getButton(page, /^Buyer/).scrollIntoViewIfNeeded();
     await captureScreen(page, 'quotations/form');
 
     await chooseMenuAction(page, 'Save as draft');
@@ -246,8 +241,7 @@ test.describe('quotations', { tag: '@quotations' }, () => {
       lines,
       notes: 'Loose in 20 ft containers.',
     });
-    await signInAs(page, tenant.trader);
-    await openPath(page, LIST_PATH);
+    await signInAs(page, tenant.trader, LIST_PATH);
     await captureScreen(page, 'quotations/list-extreme');
     await getButton(page, /QT-/).click();
     await captureScreen(page, 'quotations/detail-extreme');

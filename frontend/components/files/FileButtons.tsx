@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../contexts/ServicesContext';
 import { useAction } from '../../hooks/useAction';
 import { useSaveFile } from '../../hooks/useFiles';
@@ -39,24 +40,28 @@ export default function FileButtons({
   const isDisabled = !createFile || saveAction.isRunning || shareAction.isRunning;
 
   return (
-    <Row>
-      <Button
-        label={t(`files.${isPdf ? 'savePdf' : 'save'}.${files.destination}`)}
-        icon="download-outline"
-        variant="secondary"
-        isFlexible
-        isDisabled={isDisabled}
-        isLoading={saveAction.isRunning}
-        onPress={saveAction.run}
-      />
-      <Button
-        label={t('files.share')}
-        icon="share-outline"
-        isFlexible
-        isDisabled={isDisabled}
-        isLoading={shareAction.isRunning}
-        onPress={shareAction.run}
-      />
+    <Row isWrapping>
+      <View style={styles.button}>
+        <Button
+          label={t(`files.${isPdf ? 'savePdf' : 'save'}.${files.destination}`)}
+          icon="download-outline"
+          variant="secondary"
+          isDisabled={isDisabled}
+          isLoading={saveAction.isRunning}
+          onPress={saveAction.run}
+        />
+      </View>
+      <View style={styles.button}>
+        <Button
+          label={t('files.share')}
+          icon="share-outline"
+          isDisabled={isDisabled}
+          isLoading={shareAction.isRunning}
+          onPress={shareAction.run}
+        />
+      </View>
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ button: { flexGrow: 1, flexShrink: 1 } });

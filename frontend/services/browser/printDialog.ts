@@ -15,9 +15,14 @@ export async function openPrintDialog({ fileName, html }: PdfSource): Promise<vo
   // The dialog proposes the title of the top document as the file name.
   const appTitle = document.title;
   document.title = fileName.replace(/\.pdf$/, '');
-  frame.contentWindow?.addEventListener('afterprint', () => {
+  const controller = new AbortController();
+  const restorePage = (): void => {
+    controller.abort();
     document.title = appTitle;
     frame.remove();
-  });
+  };
+  frame.contentWindow?.addEventListener('afterprint', restorePage, { signal: controller.signal });
+  // afterprint does not fire when printing is unavailable. The dialog is modal, so any tap follows it.
+  window.addEventListener('pointerdown', restorePage, { signal: controller.signal });
   frame.contentWindow?.print();
 }

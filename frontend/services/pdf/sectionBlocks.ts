@@ -8,6 +8,7 @@ import { buildTableBlocks } from './tableBlocks';
 
 export const TITLE_HEIGHT = 28;
 export const ROW_GAP = 8;
+export const FACT_INDENT = 12;
 export const SIGNATURE_HEIGHT = 64;
 
 const FACT_COLUMN_COUNT = 3;
@@ -43,13 +44,18 @@ function buildGridBlocks<Item>(
   });
 }
 
-function buildFactCell({ label, value }: PdfFact, width: number): Block[] {
+function buildLabelledText({ label, value }: PdfFact, width: number): Block[] {
   return [buildParagraphBlock(label, width, 'small'), buildParagraphBlock(value, width, 'strong')];
+}
+
+function buildFactCell(fact: PdfFact, width: number): Block[] {
+  const { markup, height } = joinBlocks(buildLabelledText(fact, width - FACT_INDENT));
+  return [{ markup: html`<div class="fact">${markup}</div>`, height }];
 }
 
 function buildPartyCell({ label, name, details }: PdfParty, width: number): Block[] {
   return [
-    ...buildFactCell({ label, value: name }, width),
+    ...buildLabelledText({ label, value: name }, width),
     ...details.filter(Boolean).map((detail) => buildParagraphBlock(detail, width, 'body')),
   ];
 }
@@ -57,7 +63,7 @@ function buildPartyCell({ label, name, details }: PdfParty, width: number): Bloc
 function buildSignatureCell({ label, name }: Omit<PdfParty, 'details'>, width: number): Block[] {
   return [
     { markup: html`<div class="signature"></div>`, height: SIGNATURE_HEIGHT + ROW_GAP },
-    ...buildFactCell({ label, value: name }, width),
+    ...buildLabelledText({ label, value: name }, width),
   ];
 }
 

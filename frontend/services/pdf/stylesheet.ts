@@ -1,6 +1,6 @@
 import { SafeHtml } from '@tonnebook/shared/html';
 import { PAGE_HEIGHT, PAGE_PADDING, PAGE_WIDTH, SECTION_GAP, TEXT_STYLES } from './pageMetrics';
-import { ROW_GAP, SIGNATURE_HEIGHT, TITLE_HEIGHT } from './sectionBlocks';
+import { FACT_INDENT, ROW_GAP, SIGNATURE_HEIGHT, TITLE_HEIGHT } from './sectionBlocks';
 import { CELL_PADDING, TOTAL_ROW_HEIGHT } from './tableBlocks';
 
 export const LOGO_SIZE = { width: 132, height: 60 };
@@ -74,11 +74,12 @@ export const STYLESHEET = new SafeHtml(`<style>
   .section-start { padding-top: ${SECTION_GAP}px; }
   .section-start:first-child { padding-top: 0; }
   .columns { display: flex; gap: ${SECTION_GAP}px; padding-bottom: ${ROW_GAP}px; }
+  .fact { padding-left: ${FACT_INDENT - 2}px; border-left: 2px solid var(--accent); }
   .signature { height: ${SIGNATURE_HEIGHT}px; margin-bottom: ${ROW_GAP}px; border-bottom: 1px solid #475569; }
 
-  [role='row'] { display: flex; border-bottom: 1px solid #E2E8F0; }
-  [role='row'] > div { padding: ${CELL_PADDING}px; }
-  [role='columnheader'] { ${formatFontRule('small')}; font-weight: 600; color: #334155; background: #F1F5F9; }
+  .row { display: flex; border-bottom: 1px solid #E2E8F0; }
+  .row > div { padding: ${CELL_PADDING}px; }
+  .row.header { ${formatFontRule('small')}; font-weight: 600; color: #334155; background: #F1F5F9; }
   .totals { width: fit-content; min-width: 320px; margin-left: auto; }
   .totals div {
     display: flex;

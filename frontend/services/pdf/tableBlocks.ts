@@ -41,12 +41,8 @@ function sizeColumns({ columns, rows }: PdfTable): SizedColumn[] {
   return sizedColumns;
 }
 
-function buildRowBlock(
-  columns: SizedColumn[],
-  row: PdfCell[],
-  role: 'columnheader' | 'cell',
-): Block {
-  const textStyle = role === 'cell' ? 'body' : 'small';
+function buildRowBlock(columns: SizedColumn[], row: PdfCell[], rowType: 'header' | 'body'): Block {
+  const textStyle = rowType === 'body' ? 'body' : 'small';
   const cells = columns.map(({ width, isNumeric }, index) => {
     const { text, note = '', isStrong } = normalizeCell(row[index]);
     const textWidth = width - 2 * CELL_PADDING;
@@ -54,14 +50,14 @@ function buildRowBlock(
       height:
         estimateTextHeight(text, textWidth, textStyle) +
         estimateTextHeight(note, textWidth, 'small'),
-      markup: html`<div role="${role}" class="${isNumeric && 'numeric'}" style="width: ${width}px">
+      markup: html`<div class="${isNumeric && 'numeric'}" style="width: ${width}px">
         <p class="${isStrong && 'strong'}">${text}</p>
         ${note && html`<p class="small">${note}</p>`}
       </div>`,
     };
   });
   return {
-    markup: html`<div role="row">${cells.map((cell) => cell.markup)}</div>`,
+    markup: html`<div class="row ${rowType}">${cells.map((cell) => cell.markup)}</div>`,
     height: Math.max(...cells.map((cell) => cell.height)) + 2 * CELL_PADDING + 1,
   };
 }
@@ -82,7 +78,7 @@ export function buildTableBlocks(table: PdfTable): Block[] {
   const header = buildRowBlock(
     columns,
     columns.map((column) => column.label),
-    'columnheader',
+    'header',
   );
   const blocks = prependHeading(
     header,

@@ -6,7 +6,7 @@ import { randomUUID } from 'node:crypto';
 import { deviceFiles } from '../../../services/device/files';
 import { buildLead } from '../../support/builders';
 import { buildCopperPrice, buildQuotation } from '../../support/quotationBuilders';
-import { advanceTime, renderApp } from '../../support/renderApp';
+import { pressButton, renderApp } from '../../support/renderApp';
 
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -40,16 +40,11 @@ function renderPreview() {
   });
 }
 
-async function pressControl(name: string | RegExp, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
-  await advanceTime();
-}
-
 describe('saving a PDF on the phone', () => {
   it('writes an A4 print to the picked directory', async () => {
     await renderPreview();
 
-    await pressControl('Save to phone');
+    await pressButton('Save to phone');
 
     expect(await screen.findByText(`Saved as ${FILE_NAME}`)).toBeOnTheScreen();
     expect(printToFileAsync).toHaveBeenLastCalledWith(
@@ -63,7 +58,7 @@ describe('saving a PDF on the phone', () => {
     existingFile.write('Earlier content');
     await renderPreview();
 
-    await pressControl('Save to phone');
+    await pressButton('Save to phone');
 
     expect(await screen.findByText('Saved as Quotation QT-2027-0001 (2).pdf')).toBeOnTheScreen();
     expect(await existingFile.text()).toBe('Earlier content');
@@ -77,7 +72,7 @@ describe('saving a PDF on the phone', () => {
         .mockRejectedValue(Object.assign(new Error('Cancelled'), { code }));
       await renderPreview();
 
-      await pressControl('Save to phone');
+      await pressButton('Save to phone');
 
       expect(screen.getByRole('button', { name: 'Save to phone' })).toBeEnabled();
       expect(screen.queryByText(/Saved as|couldn’t|went wrong/)).toBeNull();
@@ -90,7 +85,7 @@ describe('saving a PDF on the phone', () => {
     });
     await renderPreview();
 
-    await pressControl('Save to phone');
+    await pressButton('Save to phone');
 
     expect(screen.getByText(/The file couldn’t be saved there/)).toBeOnTheScreen();
   });
@@ -109,14 +104,14 @@ describe('sharing a PDF on the phone', () => {
       prepareServices: installDeviceFiles,
     });
 
-    await pressControl('Create quotation');
-    await pressControl('Grade');
+    await pressButton('Create quotation');
+    await pressButton('Grade');
     fireEvent.changeText(screen.getByLabelText('Search or type your own'), 'Millberry');
-    await pressControl(/Barley/, 'radio');
-    fireEvent.changeText(screen.getByLabelText('Quantity'), '20');
+    fireEvent.press(await screen.findByRole('radio', { name: /Barley/ }));
+    fireEvent.changeText(await screen.findByLabelText('Quantity'), '20');
     fireEvent.changeText(screen.getByLabelText('Share of LME'), '80');
-    await pressControl('Preview PDF');
-    await pressControl('Share');
+    await pressButton('Preview PDF');
+    await pressButton('Share');
 
     await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(1));
     const [sharedUri, { mimeType }] = jest.mocked(shareAsync).mock.calls[0];
@@ -129,7 +124,7 @@ describe('sharing a PDF on the phone', () => {
     jest.mocked(printToFileAsync).mockRejectedValue(new Error('Out of memory'));
     await renderPreview();
 
-    await pressControl('Share');
+    await pressButton('Share');
 
     expect(await screen.findByText(/The PDF couldn’t be made/)).toBeOnTheScreen();
     expect(shareAsync).not.toHaveBeenCalled();

@@ -1,9 +1,11 @@
 import { AppError } from '@tonnebook/shared/errors';
+import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import * as LabelledTextInputModule from '../../../components/ui/LabelledTextInput';
+import { i18n } from '../../../services/i18n';
 import { buildLead } from '../../support/builders';
 import { buildCopperPrice, buildQuotation, getCompanyDate } from '../../support/quotationBuilders';
-import { advanceTime, renderApp } from '../../support/renderApp';
+import { advanceTime, pressButton, renderApp } from '../../support/renderApp';
 
 const UNCHANGED_PRICES = { repriceQuotation: () => ({ version: 1, previousTotal: '144000.00' }) };
 
@@ -15,9 +17,16 @@ function renderQuotation(subpath: string, overrides = {}, options = {}) {
   });
 }
 
-async function pressButton(name: string | RegExp) {
-  fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
-  await advanceTime();
+/** The editor opens on the last line; the three lines total 1,000, 2,000 and 3,000. */
+function renderThreeLineDraft() {
+  const lines = ['Zorba', 'Zurik', 'Tense'].map((grade, index) => ({
+    grade,
+    tonnes: `${index + 1}`,
+    unitPrice: '1000.00',
+    total: `${index + 1}000.00`,
+    lme: null,
+  }));
+  return renderQuotation('/edit', { lines });
 }
 
 function listCommandNames({ commands }) {
@@ -73,6 +82,29 @@ describe('quotation form', () => {
     expect(new Set(renderInput.mock.calls.map(([{ label }]) => label))).toEqual(
       new Set(['Quantity']),
     );
+  });
+
+  it('keeps the values of the other lines when the first is removed', async () => {
+    await renderThreeLineDraft();
+
+    await pressButton(/Zorba/);
+    await pressButton('Remove line');
+
+    expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('2');
+    expect(screen.getByRole('button', { name: /Tense/ })).toHaveTextContent(/3,000.00/);
+    expect(screen.getByText('USD 5,000.00')).toBeOnTheScreen();
+  });
+
+  it('restores unsaved lines on return, until the draft is discarded', async () => {
+    await renderThreeLineDraft();
+    await pressButton('Remove line');
+    await pressButton('Back');
+
+    act(() => router.push('/quotations/quotation-1/edit'));
+    expect(await screen.findByText('USD 3,000.00')).toBeOnTheScreen();
+
+    await pressButton(i18n.t('offline.discardDraft'));
+    expect(await screen.findByText('USD 6,000.00')).toBeOnTheScreen();
   });
 
   it('offers to duplicate a Sent quotation instead of editing it', async () => {
@@ -155,7 +187,7 @@ describe('quotation PDF', () => {
 
   it.each([
     ['Mark as sent', true],
-    ['Cancel', false],
+    ['Not now', false],
   ])('after the share menu, "%s" marks the Draft as sent: %s', async (answer, expected) => {
     const services = await renderQuotation(
       '/pdf',

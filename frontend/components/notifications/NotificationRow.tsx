@@ -12,6 +12,7 @@ import Card from '../ui/Card';
 import Column from '../ui/Column';
 import type { IconName } from '../ui/Icon';
 import IconCircle from '../ui/IconCircle';
+import Row from '../ui/Row';
 import { openNotificationLink } from './openNotificationLink';
 
 const APPEARANCES: Record<NotificationLink['collection'] | 'none', { icon: IconName; tone: Tone }> =

@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS } from '@tonnebook/shared/dates';
 import { AppError } from '@tonnebook/shared/errors';
-import { act, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { buildLead, CURRENT_USER_ID } from '../../support/builders';
 import { buildQuotation } from '../../support/quotationBuilders';
 import { advanceTime, pressButton, renderApp } from '../../support/renderApp';

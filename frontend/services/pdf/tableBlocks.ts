@@ -82,7 +82,7 @@ export function buildTableBlocks(table: PdfTable): Block[] {
   );
   const blocks = prependHeading(
     header,
-    table.rows.map((row) => ({ ...buildRowBlock(columns, row, 'cell'), repeatedHeader: header })),
+    table.rows.map((row) => ({ ...buildRowBlock(columns, row, 'body'), repeatedHeader: header })),
   );
   return [
     ...blocks.slice(0, -1),

@@ -45,7 +45,7 @@ test.describe('commission policies', { tag: '@reports' }, () => {
       await expect(page.getByRole('heading', { name: 'USD 1,500.00' })).toBeVisible();
       await getButton(page, 'Previous month').click();
       await expect(page.getByRole('heading', { name: 'USD 0.00' })).toBeVisible();
-      await getButton(page, /^Omar Haddad 0 credited · 1 carried/).click();
+      await getButton(page, /^Omar Haddad USD 0.00 0 credited · 1 carried/).click();
       await expect(getText(page, 'Not payable until the month of delivery')).toBeVisible();
     },
   );

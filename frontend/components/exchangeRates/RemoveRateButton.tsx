@@ -2,45 +2,27 @@ import { formatExchangeRate } from '@tonnebook/shared/exchangeRates';
 import type { ExchangeRate } from '@tonnebook/shared/records/price';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSubmitWrite } from '../../hooks/data/useSubmitWrite';
-import { useAction } from '../../hooks/useAction';
-import { requestConfirmation } from '../../services/confirmation';
 import { buildCommandWrite } from '../../services/writeQueue/writeRequests';
-import Button from '../ui/Button';
+import RemoveButton from '../prices/RemoveButton';
 
 type Props = { exchangeRate: ExchangeRate; onRemoved(): void };
 
 export default function RemoveRateButton({ exchangeRate, onRemoved }: Props): ReactElement {
   const { t } = useTranslation();
-  const submitWrite = useSubmitWrite();
-  const removal = useAction(async () => {
-    const { id } = exchangeRate;
-    const rate = formatExchangeRate(exchangeRate);
-    await requestConfirmation({
-      title: t('prices.rates.removeTitle', { rate }),
-      message: t('prices.rates.removeMessage'),
-      confirmLabel: t('prices.rates.removeConfirm'),
-      isDestructive: true,
-    });
-    const label = t('prices.rates.removeWriteLabel', { rate });
-    await submitWrite(
-      buildCommandWrite(
-        { collection: 'exchangeRates', recordId: id, label },
-        'deleteExchangeRate',
-        { exchangeRateId: id },
-      ),
-      t('prices.rates.removed'),
-    );
-    onRemoved();
-  });
+  const rate = formatExchangeRate(exchangeRate);
+  const label = t('prices.rates.removeWriteLabel', { rate });
+  const target = { collection: 'exchangeRates', recordId: exchangeRate.id, label } as const;
   return (
-    <Button
+    <RemoveButton
       label={t('prices.rates.remove')}
-      icon="trash-outline"
-      variant="text"
-      isCompact
-      isLoading={removal.isRunning}
-      onPress={removal.run}
+      confirmation={{
+        title: t('prices.rates.removeTitle', { rate }),
+        message: t('prices.rates.removeMessage'),
+        confirmLabel: t('prices.rates.removeConfirm'),
+      }}
+      write={buildCommandWrite(target, 'deleteExchangeRate', { exchangeRateId: exchangeRate.id })}
+      successMessage={t('prices.rates.removed')}
+      onRemoved={onRemoved}
     />
   );
 }

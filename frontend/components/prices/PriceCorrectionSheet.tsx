@@ -4,14 +4,11 @@ import type { PricePoint } from '@tonnebook/shared/records/price';
 import type { Metal } from '@tonnebook/shared/reference/metals';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSubmitWrite } from '../../hooks/data/useSubmitWrite';
 import { useQueuedForm } from '../../hooks/forms/useQueuedForm';
-import { useAction } from '../../hooks/useAction';
 import { usePriceWrites } from '../../hooks/usePriceWrites';
-import { requestConfirmation } from '../../services/confirmation';
 import DecimalField from '../form/DecimalField';
 import FormSheet from '../form/FormSheet';
-import Button from '../ui/Button';
+import RemoveButton from './RemoveButton';
 
 type Props = {
   metal: Metal;
@@ -30,7 +27,6 @@ export default function PriceCorrectionSheet({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const { buildSaveWrite, buildDeleteWrite } = usePriceWrites();
-  const submitWrite = useSubmitWrite();
   const names = { metal: t(`common.metal.${metal}`), date: formatDate(point.date) };
   const form = useQueuedForm({
     draftKey,
@@ -39,16 +35,6 @@ export default function PriceCorrectionSheet({
     buildWrite: ({ values }) => buildSaveWrite(values, () => history),
     successMessage: t('prices.correction.saved'),
     onSaved: onClose,
-  });
-  const removal = useAction(async () => {
-    await requestConfirmation({
-      title: t('prices.correction.removeTitle', names),
-      message: t('prices.correction.removeMessage'),
-      confirmLabel: t('prices.correction.removeConfirm'),
-      isDestructive: true,
-    });
-    await submitWrite(buildDeleteWrite(metal, point.date), t('prices.correction.removed'));
-    onClose();
   });
   return (
     <FormSheet
@@ -64,13 +50,16 @@ export default function PriceCorrectionSheet({
         label={t('prices.correction.price')}
         unit={t('prices.unit')}
       />
-      <Button
+      <RemoveButton
         label={t('prices.correction.remove')}
-        icon="trash-outline"
-        variant="text"
-        isCompact
-        isLoading={removal.isRunning}
-        onPress={removal.run}
+        confirmation={{
+          title: t('prices.correction.removeTitle', names),
+          message: t('prices.correction.removeMessage'),
+          confirmLabel: t('prices.correction.removeConfirm'),
+        }}
+        write={buildDeleteWrite(metal, point.date)}
+        successMessage={t('prices.correction.removed')}
+        onRemoved={onClose}
       />
     </FormSheet>
   );

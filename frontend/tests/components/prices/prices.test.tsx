@@ -123,6 +123,20 @@ describe('exchange rates', () => {
     expect(screen.queryByRole('button', { name: /Add rate|1 EUR/ })).toBeNull();
   });
 
+  it('removes a rate after confirmation', async () => {
+    const deleteExchangeRate = jest.fn(() => null);
+    await renderApp('/exchange-rates', { records: RATE_RECORDS, commands: { deleteExchangeRate } });
+
+    await pressButton(/1 EUR/);
+    await pressButton('Remove this rate');
+    fireEvent.press(await screen.findByText('Remove rate', IN_STACKED_SHEET));
+
+    await screen.findByText('Rate removed');
+    expect(deleteExchangeRate.mock.lastCall[0]).toEqual({
+      exchangeRateId: RATE_RECORDS.exchangeRates[0].id,
+    });
+  });
+
   it('asks before it saves a rate that looks inverted', async () => {
     await renderApp('/exchange-rates', { records: RATE_RECORDS });
 

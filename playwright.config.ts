@@ -8,6 +8,7 @@ Object.assign(process.env, buildBackendEnvironment());
 
 export default defineConfig({
   testDir: 'tests',
+  testMatch: process.env.CAPTURE_SCREENSHOTS ? /\.(spec|capture)\.ts$/ : /\.spec\.ts$/,
   fullyParallel: true,
   forbidOnly: true,
   workers: 3,

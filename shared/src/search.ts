@@ -32,10 +32,10 @@ export function buildQueryToken(searchText: string): string {
 export function buildSearchTokens(texts: readonly string[]): string[] {
   const tokens = new Set<string>();
   for (const text of texts) {
-    const words = buildSearchKey(text).split(' ');
-    for (const wordIndex of words.slice(0, MAX_INDEXED_WORDS).keys()) {
+    const terms = buildSearchKey(text).split(' ');
+    for (const termIndex of terms.slice(0, MAX_INDEXED_WORDS).keys()) {
       let prefix = '';
-      for (const character of buildQueryToken(words.slice(wordIndex).join(' '))) {
+      for (const character of buildQueryToken(terms.slice(termIndex).join(' '))) {
         prefix += character;
         tokens.add(prefix.trim());
       }

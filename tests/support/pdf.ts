@@ -47,7 +47,7 @@ export async function readPdf(filePath: string): Promise<PrintedPdf> {
 }
 
 /** Prints `html` with Chromium, as the print dialog's "Save as PDF" does. */
-export async function printHtml(page: Page, html: string): Promise<PrintedPdf> {
+async function printHtml(page: Page, html: string): Promise<PrintedPdf> {
   const filePath = test.info().outputPath(`${randomUUID()}.pdf`);
   const printPage = await page.context().newPage();
   await printPage.setContent(html);

@@ -75,10 +75,12 @@ describe('users and roles', () => {
       commands: { requestOtp, verifyEmail: () => null },
     });
     await submitInvitation('Manager');
+    // The testing library treats two stacked modal sheets as hiding each other.
+    const queryOptions = { includeHiddenElements: true };
 
-    fireEvent.changeText(await screen.findByLabelText('One-time code'), '042917');
+    fireEvent.changeText(await screen.findByLabelText('One-time code', queryOptions), '042917');
 
-    await screen.findByText('Invite yusuf@test.example as Manager');
+    await screen.findByText('Invite yusuf@test.example as Manager', queryOptions);
     expect(requestOtp.mock.calls.map(([{ commandName }]) => commandName)).toEqual([
       'verifyEmail',
       'inviteMember',

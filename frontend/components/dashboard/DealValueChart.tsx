@@ -47,7 +47,7 @@ export default function DealValueChart({ scope }: Props): ReactElement {
     return (
       <Touchable
         key={month}
-        aria-label={`${formatMonth(month)}: ${formatMoney(amount, baseCurrency)}`}
+        accessibilityHint={`${formatMonth(month)}: ${formatMoney(amount, baseCurrency)}`}
         onPress={() => setOpenMonth(month)}
         style={styles.column}
       >

@@ -44,8 +44,19 @@ export default function MetricCard({
     <Card
       accessibilityLabel={`${label}: ${value}${spokenChange}`}
       onPress={onPress}
-      style={[styles.card, { flexBasis: MIN_CARD_WIDTH * Math.max(fontScale, 1) }]}
+      style={[styles.card, styles.reversed, { flexBasis: MIN_CARD_WIDTH * Math.max(fontScale, 1) }]}
     >
+      <Column style={styles.reversed}>
+        <Row gap="xs" isSpread>
+          <AppText variant="caption" color="muted">
+            {label}
+          </AppText>
+          {!isNarrow && <Icon name="chevron-forward" size={14} color="muted" />}
+        </Row>
+        <AppText variant={isNarrow ? 'heading' : 'title'} isNumeric>
+          {value}
+        </AppText>
+      </Column>
       <Row isSpread>
         <IconCircle icon={icon} tone={tone} />
         {magnitude > 0 && (
@@ -57,19 +68,12 @@ export default function MetricCard({
           </Row>
         )}
       </Row>
-      <Column>
-        <AppText variant={isNarrow ? 'heading' : 'title'} isNumeric>
-          {value}
-        </AppText>
-        <Row gap="xs" isSpread>
-          <AppText variant="caption" color="muted">
-            {label}
-          </AppText>
-          {!isNarrow && <Icon name="chevron-forward" size={14} color="muted" />}
-        </Row>
-      </Column>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ card: { flexGrow: 1, alignSelf: 'stretch', minWidth: '45%' } });
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, alignSelf: 'stretch', justifyContent: 'flex-end', minWidth: '45%' },
+  // The children are in the order of the accessible name: label, value, change.
+  reversed: { flexDirection: 'column-reverse' },
+});

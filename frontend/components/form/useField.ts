@@ -15,7 +15,7 @@ export type FieldBinding<Values extends FieldValues> = {
 };
 
 /** A schema's message is a locale key. A `manual` error already holds the user's words. */
-export function translateFieldError(error: FieldError | undefined): string | undefined {
+function translateFieldError(error: FieldError | undefined): string | undefined {
   if (!error || error.type === 'manual') return error?.message;
   return i18n.t([error.message as ParseKeys, 'validation.invalid']);
 }

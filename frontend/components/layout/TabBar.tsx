@@ -33,6 +33,14 @@ export default function TabBar({ state, navigation, insets, tabs }: Props): Reac
               onPress={() => navigation.navigate(routeName)}
               style={styles.tab}
             >
+              <AppText
+                variant="smallStrong"
+                color={color}
+                numberOfLines={1}
+                allowFontScaling={false}
+              >
+                {label}
+              </AppText>
               <View>
                 <Icon name={isSelected ? icon : `${icon}-outline`} size={24} color={color} />
                 {badge && (
@@ -44,19 +52,11 @@ export default function TabBar({ state, navigation, insets, tabs }: Props): Reac
                       allowFontScaling={false}
                       numberOfLines={1}
                     >
-                      {badge.count > 9 ? '9+' : badge.count}
+                      {badge.count > 99 ? '99+' : badge.count}
                     </AppText>
                   </View>
                 )}
               </View>
-              <AppText
-                variant="smallStrong"
-                color={color}
-                numberOfLines={1}
-                allowFontScaling={false}
-              >
-                {label}
-              </AppText>
             </Touchable>
           );
         })}
@@ -74,7 +74,14 @@ const createStyles = (theme: Theme) =>
       backgroundColor: theme.sheet,
     },
     tabList: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, flexDirection: 'row' },
-    tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: SPACING.sm },
+    // The label precedes the badge, as in the accessible name.
+    tab: {
+      flex: 1,
+      flexDirection: 'column-reverse',
+      alignItems: 'center',
+      gap: 2,
+      paddingVertical: SPACING.sm,
+    },
     badge: {
       position: 'absolute',
       top: -SPACING.xs,

@@ -22,6 +22,7 @@ const createStyles = (theme: Theme) =>
   StyleSheet.create({
     caption: {
       position: 'absolute',
+      pointerEvents: 'none',
       left: SPACING.sm,
       bottom: SPACING.sm,
       paddingHorizontal: SPACING.sm,

@@ -3,7 +3,7 @@ import { MAX_OFFER_PHOTOS, type OfferInput } from '@tonnebook/shared/portal/offe
 import { useState, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Linking, StyleSheet } from 'react-native';
+import { ActivityIndicator, Linking, StyleSheet, View } from 'react-native';
 import { RADII, SPACING, type Theme } from '../../constants/theme';
 import { useStyles } from '../../contexts/ThemeContext';
 import { useAction } from '../../hooks/useAction';
@@ -55,16 +55,17 @@ export default function PhotosField({ control }: Props): ReactElement {
       </AppText>
       <Row isWrapping>
         {photos.map((url, index) => (
-          <Touchable
-            key={url}
-            aria-label={getPhotoLabel(url)}
-            disabled={addAction.isRunning}
-            onPress={() => setSelectedUrl(url)}
-            style={styles.tile}
-          >
-            <MediaImage url={url} label={getPhotoLabel(url)} style={StyleSheet.absoluteFill} />
+          <View key={url}>
+            <Touchable
+              aria-label={getPhotoLabel(url)}
+              disabled={addAction.isRunning}
+              onPress={() => setSelectedUrl(url)}
+              style={styles.tile}
+            >
+              <MediaImage url={url} label={getPhotoLabel(url)} style={StyleSheet.absoluteFill} />
+            </Touchable>
             {index === 0 && <PhotoCaption text={t('portal.photos.cover')} />}
-          </Touchable>
+          </View>
         ))}
         {addAction.isRunning && (
           <ActivityIndicator aria-label={t('portal.photos.preparing')} style={styles.tile} />

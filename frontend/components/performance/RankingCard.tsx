@@ -24,13 +24,14 @@ export default memo(function RankingCard({ trader, month }: Props): ReactElement
   const score = formatScore(trader.score);
   return (
     <Card
-      accessibilityLabel={t('reports.performance.rankingLabel', { name, rank, score })}
       onPress={() =>
         router.push({ pathname: '/performance/[traderId]', params: { traderId, month } })
       }
     >
       <Row gap="md">
-        <IconCircle text={String(rank)} tone={rank === 1 ? 'warning' : 'neutral'} />
+        <Column role="img" aria-label={t('reports.performance.rankLabel', { rank })}>
+          <IconCircle text={String(rank)} tone={rank === 1 ? 'warning' : 'neutral'} />
+        </Column>
         <Column isFlexible>
           <AppText variant="bodyStrong" numberOfLines={2}>
             {name}

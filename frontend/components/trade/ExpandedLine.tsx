@@ -8,7 +8,6 @@ import { useStyles } from '../../contexts/ThemeContext';
 import { useField } from '../form/useField';
 import AppText from '../ui/AppText';
 import Card from '../ui/Card';
-import Column from '../ui/Column';
 import Icon from '../ui/Icon';
 import IconButton from '../ui/IconButton';
 import Row from '../ui/Row';
@@ -33,6 +32,8 @@ export default function ExpandedLine({ grades, onRemove, ...lineProps }: Props):
   const gradeText = String(value);
   const grade = findLineGrade(grades, gradeText);
   const fallbackDescription = t(gradeText ? 'trade.customGrade' : 'trade.chooseGradeHint');
+  const title = gradeText || t('trade.chooseGrade');
+  const caption = errorMessage ?? grade?.description ?? fallbackDescription;
 
   function handleGradeSelect(pickedText: string): void {
     methods.setValue(
@@ -44,28 +45,26 @@ export default function ExpandedLine({ grades, onRemove, ...lineProps }: Props):
 
   return (
     <Card style={styles.card}>
-      <Row>
+      <Row gap="md">
+        <GradeSymbol gradeText={gradeText} grades={grades} />
         <Touchable
-          aria-label={gradeText ? `${t('trade.grade')}: ${gradeText}` : t('trade.grade')}
+          aria-label={`${t('trade.grade')}: ${title}, ${caption}`}
           onPress={() => setIsPickerOpen(true)}
           style={styles.gradeButton}
         >
-          <GradeSymbol gradeText={gradeText} grades={grades} />
-          <Column isFlexible>
-            <Row gap="xs">
-              <AppText
-                variant="bodyStrong"
-                color={gradeText ? 'text' : 'primary'}
-                style={styles.gradeText}
-              >
-                {gradeText || t('trade.chooseGrade')}
-              </AppText>
-              <Icon name="chevron-down" size={16} color="muted" />
-            </Row>
-            <AppText variant="caption" color={errorMessage ? 'danger' : 'muted'} numberOfLines={2}>
-              {errorMessage ?? grade?.description ?? fallbackDescription}
+          <Row gap="xs">
+            <AppText
+              variant="bodyStrong"
+              color={gradeText ? 'text' : 'primary'}
+              style={styles.gradeText}
+            >
+              {title}
             </AppText>
-          </Column>
+            <Icon name="chevron-down" size={16} color="muted" />
+          </Row>
+          <AppText variant="caption" color={errorMessage ? 'danger' : 'muted'} numberOfLines={2}>
+            {caption}
+          </AppText>
         </Touchable>
         {onRemove && (
           <IconButton
@@ -92,12 +91,6 @@ export default function ExpandedLine({ grades, onRemove, ...lineProps }: Props):
 const createStyles = (theme: Theme) =>
   StyleSheet.create({
     card: { borderColor: theme.tones.primary.text },
-    gradeButton: {
-      flex: 1,
-      minHeight: MIN_TOUCH_SIZE,
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: SPACING.md,
-    },
+    gradeButton: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
     gradeText: { flexShrink: 1 },
   });

@@ -20,15 +20,16 @@ export default function SelectBox({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const { valueText } = frameProps;
+  const displayedText = valueText || (placeholder ?? t('common.choose'));
   return (
-    <FieldFrame {...frameProps}>
+    <FieldFrame {...frameProps} valueText={displayedText}>
       <AppText
         variant="input"
         color={valueText ? 'text' : 'muted'}
         numberOfLines={1}
         style={styles.value}
       >
-        {valueText || (placeholder ?? t('common.choose'))}
+        {displayedText}
       </AppText>
       <Icon name={trailingIcon} size={18} color="muted" />
     </FieldFrame>

@@ -22,8 +22,8 @@ export const dashboard = {
     dealValue: 'Deal value',
   },
   change: {
-    up: 'up {{amount}} on the previous period',
-    down: 'down {{amount}} on the previous period',
+    up: '{{amount}} up on the previous period',
+    down: '{{amount}} down on the previous period',
     points: '{{points}} pts',
   },
   explanation: {

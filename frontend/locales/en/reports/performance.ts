@@ -4,7 +4,7 @@ export const performance = {
   title: 'Performance',
   score: 'Score',
   scoreCaption: 'Score for {{month, month}}',
-  rankingLabel: '{{name}}, rank {{rank}}, score {{score}}',
+  rankLabel: 'Rank {{rank}}',
   rank: 'Rank {{rank}} of {{rankedCount}}',
   change: {
     up: '▲ {{points}} on last month',

@@ -64,7 +64,7 @@ export function formatDateTime(instant: Instant): string {
 /** `'Jamnagar Brass Works'` → `JB` */
 export function getInitials(name: string): string {
   const nameParts = name.match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu) ?? [];
-  return words
+  return nameParts
     .slice(0, 2)
     .map((word) => [...word][0])
     .join('')

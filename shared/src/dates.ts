@@ -5,12 +5,26 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
+/** Hermes on iOS resolves no time zone alias, and accepts only Apple's name for these zones. */
+const PORTABLE_TIME_ZONES = new Map([
+  ['America/Buenos_Aires', 'America/Argentina/Buenos_Aires'],
+  ['America/Indianapolis', 'America/Indiana/Indianapolis'],
+  ['Asia/Kolkata', 'Asia/Calcutta'],
+  ['Asia/Saigon', 'Asia/Ho_Chi_Minh'],
+  ['Etc/UTC', 'UTC'],
+  ['Europe/Kyiv', 'Europe/Kiev'],
+]);
+
+function getPortableTimeZone(timeZone: string): string {
+  return PORTABLE_TIME_ZONES.get(timeZone) ?? timeZone;
+}
+
 function getUtcDate(instant: Instant): IsoDate {
   return new Date(instant).toISOString().slice(0, 10);
 }
 
 function getOffsetMs(instant: Instant, timeZone: string): number {
-  return tzOffset(timeZone, new Date(instant)) * MINUTE_MS;
+  return tzOffset(getPortableTimeZone(timeZone), new Date(instant)) * MINUTE_MS;
 }
 
 /** Returns the calendar date in `timeZone` at `instant`. */
@@ -52,7 +66,7 @@ export function addMonths(month: IsoMonth, monthCount: number): IsoMonth {
 
 export function isValidTimeZone(timeZone: string): boolean {
   try {
-    new Intl.DateTimeFormat('en', { timeZone });
+    new Intl.DateTimeFormat('en', { timeZone: getPortableTimeZone(timeZone) });
     return true;
   } catch {
     return false;

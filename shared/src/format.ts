@@ -66,7 +66,7 @@ export function getInitials(name: string): string {
   const nameParts = name.match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu) ?? [];
   return nameParts
     .slice(0, 2)
-    .map((word) => [...word][0])
+    .map((namePart) => [...namePart][0])
     .join('')
     .toUpperCase();
 }

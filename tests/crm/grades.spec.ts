@@ -28,7 +28,7 @@ test(
     await getButton(page, 'Save grade').click();
     await expect(page.getByRole('dialog')).toBeHidden();
     await openPath(page, '/leads/new');
-    await getButton(page, 'Grades of interest').click();
+    await getButton(page, /^Grades of interest/).click();
     await getTopSheet(page).getByRole('searchbox').fill('millberry');
 
     await expect(getTopSheet(page).getByRole('checkbox')).toContainText([

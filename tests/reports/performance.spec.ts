@@ -23,10 +23,10 @@ test.describe('performance', { tag: '@reports' }, () => {
 
   test('ranks the team alike on screen and in the PDF and XLSX', async ({ page, tenant }) => {
     await signInAs(page, tenant.manager, '/performance?month=2025-03');
-    await expect(getButton(page, 'Omar Haddad, rank 1, score 72.5')).toContainText(
+    await expect(getButton(page, /^Rank 1 Omar Haddad .*72\.5/)).toContainText(
       '▲ 7.5 on last month',
     );
-    await expect(getButton(page, 'Wei Lim, rank 2, score 65.0')).toBeVisible();
+    await expect(getButton(page, /^Rank 2 Wei Lim .*65\.0/)).toBeVisible();
     await captureScreen(page, 'reports/performance');
 
     await openExportSheet(page, 'Excel');
@@ -78,6 +78,6 @@ test.describe('performance', { tag: '@reports' }, () => {
 
     await expect(getText(page, 'Weights saved')).toBeVisible();
     await openPath(page, '/performance?month=2025-03');
-    await expect(getButton(page, 'Wei Lim, rank 1, score 85.0')).toBeVisible();
+    await expect(getButton(page, /^Rank 1 Wei Lim .*85\.0/)).toBeVisible();
   });
 });

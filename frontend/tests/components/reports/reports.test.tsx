@@ -168,7 +168,7 @@ describe('performance screens', () => {
       records: { contracts: [CONTRACT] },
     });
 
-    await pressButton('Omar Haddad, rank 1, score 40.0');
+    await pressButton(/Omar Haddad/);
     await pressButton(/1 contract/);
 
     expect(await screen.findByText('SC-0001 5 Mar 2025')).toBeOnTheScreen();

@@ -12,7 +12,7 @@ service cloud.firestore {
         return request.auth != null && request.auth.token.get('tenantId', null) == tenantId;
       }
 
-      // A token stays valid for an hour, so the member and tenant documents have the last word.
+      // A token stays valid for an hour, so the member and tenant documents take precedence.
       function isMember() {
         return hasTenantClaim()
           && isCurrentSession(get(/databases/$(database)/documents/tenants/$(tenantId)/members/$(request.auth.uid)).data)
@@ -45,11 +45,12 @@ service cloud.firestore {
           && request.resource.data.updatedAt == request.time;
       }
 
-      function isOwnerCreate(ownerField, allowedKeys) {
+      function isOwnerCreate(id, ownerField, allowedKeys) {
         let record = request.resource.data;
         let metadataKeys = [ownerField, 'tenantId', 'createdAt', 'updatedAt', 'updatedBy', 'version'];
         return isMember()
           && isStampedByCaller()
+          && isId(id)
           && record.keys().hasOnly(allowedKeys.concat(metadataKeys))
           && record[ownerField] == request.auth.uid
           && record.tenantId == tenantId
@@ -69,8 +70,17 @@ service cloud.firestore {
         return value is string && value.size() >= minLength && value.size() <= maxLength;
       }
 
-      function isList(value, maxSize) {
-        return value is list && value.size() <= maxSize;
+      // The pattern of `idSchema`. No command could edit, reassign or delete a record with another id.
+      function isId(value) {
+        return value.matches('[A-Za-z0-9_-]{1,128}') && !value.matches('__.*');
+      }
+
+      // `join` converts numbers and booleans to text, so the list must also survive a round trip.
+      function isTextList(value, maxSize, maxTotalLength) {
+        return value is list
+          && value.size() <= maxSize
+          && value.join('').size() <= maxTotalLength
+          && (value.size() == 0 || value.join('\n').split('\n') == value);
       }
 
       function isDecimal(value) {
@@ -81,10 +91,11 @@ service cloud.firestore {
         return isText(record.company, 1, 120)
           && isText(record.contactName, 0, 120)
           && isText(record.email, 0, 254)
+          && record.email.matches("([A-Za-z0-9_'+.-]+@[A-Za-z0-9.-]+)?")
           && isText(record.phone, 0, 40)
           && record.country.matches('[A-Z]{2}')
           && isText(record.searchKey, 0, 500)
-          && isList(record.searchTokens, 2000);
+          && isTextList(record.searchTokens, 2000, 150000);
       }
 
       function getLinkedPath(linkedType, id) {
@@ -128,8 +139,7 @@ service cloud.firestore {
 
         function isValidLead(lead) {
           return hasValidContact(lead)
-            && isList(lead.grades, 10)
-            && isText(lead.grades.join(''), 0, 600)
+            && isTextList(lead.grades, 10, 600)
             && isText(lead.notes, 0, 4000)
             && lead.status in ['New', 'Contacted', 'Qualified', 'Quoted', 'Won', 'Lost']
             && isText(lead.lostReason, lead.status == 'Lost' ? 1 : 0, 300);
@@ -140,7 +150,7 @@ service cloud.firestore {
         }
 
         allow read: if canReadOwned('ownerId');
-        allow create: if isOwnerCreate('ownerId', getEditableKeys().concat(['customerId']))
+        allow create: if isOwnerCreate(id, 'ownerId', getEditableKeys().concat(['customerId']))
           && isValidLead(request.resource.data)
           && hasCurrentClosedAt(request.resource.data)
           && request.resource.data.customerId == null
@@ -161,7 +171,7 @@ service cloud.firestore {
         }
 
         allow read: if canReadOwned('ownerId');
-        allow create: if isOwnerCreate('ownerId', getEditableKeys().concat(['leadId', 'kycStatus']))
+        allow create: if isOwnerCreate(id, 'ownerId', getEditableKeys().concat(['leadId', 'kycStatus']))
           && isValidCustomer(request.resource.data)
           && request.resource.data.leadId == null
           && request.resource.data.kycStatus == 'NotStarted'
@@ -172,11 +182,11 @@ service cloud.firestore {
 
       match /notes/{id} {
         function isValidOwnNote(note) {
-          return note.authorId == request.auth.uid && isText(note.text, 1, 4000);
+          return note.authorId == request.auth.uid && isId(note.linkedId) && isText(note.text, 1, 4000);
         }
 
         allow read: if canReadOwned('ownerId');
-        allow create: if isOwnerCreate('ownerId', ['authorId', 'linkedType', 'linkedId', 'text'])
+        allow create: if isOwnerCreate(id, 'ownerId', ['authorId', 'linkedType', 'linkedId', 'text'])
           && isValidOwnNote(request.resource.data)
           && request.resource.data.linkedType in ['Lead', 'Customer']
           && getLinkedOwnerId(request.resource.data) == request.auth.uid;
@@ -193,7 +203,9 @@ service cloud.firestore {
         function isValidTask(task) {
           return isText(task.title, 1, 200)
             && isText(task.linkedLabel, 0, 200)
-            && task.dueAt is timestamp
+            && task.dueAt >= timestamp.date(1999, 12, 31)
+            && task.dueAt < timestamp.date(2100, 1, 2)
+            && (task.linkedId == null || isId(task.linkedId))
             && task.done is bool
             && task.isReminderPending is bool;
         }
@@ -218,7 +230,7 @@ service cloud.firestore {
         }
 
         allow read: if canReadOwned('assigneeId');
-        allow create: if isOwnerCreate('assigneeId', getEditableKeys())
+        allow create: if isOwnerCreate(id, 'assigneeId', getEditableKeys())
           && isValidTask(request.resource.data)
           && !request.resource.data.done
           && request.resource.data.completedAt == null
@@ -246,14 +258,13 @@ service cloud.firestore {
             && offer.incoterm.matches('([A-Z]{3})?')
             && (offer.price == null || isDecimal(offer.price))
             && offer.currency.matches('[A-Z]{3}')
-            && isList(offer.photos, 10)
-            && isText(offer.photos.join(''), 0, 5000)
+            && isTextList(offer.photos, 10, 5000)
             && isText(offer.contactPhone, 0, 40)
             && offer.isPublic is bool;
         }
 
         allow read: if canReadOwned('ownerId');
-        allow create: if isOwnerCreate('ownerId', getEditableKeys().concat(['slug']))
+        allow create: if isOwnerCreate(id, 'ownerId', getEditableKeys().concat(['slug']))
           && isValidOffer(request.resource.data)
           && request.resource.data.slug == null;
         allow update: if isOwnerUpdate('ownerId', getEditableKeys())

@@ -2,7 +2,7 @@ import { onDocumentCreated, onDocumentWritten } from 'firebase-functions/v2/fire
 import { onCall, onRequest } from 'firebase-functions/v2/https';
 import { onSchedule } from 'firebase-functions/v2/scheduler';
 import { handleCallableRequest } from './commands/callable';
-import { runJobs } from './jobs';
+import { MAINTENANCE_JOBS, PUSH_JOBS, runJobs } from './jobs';
 import { handlePageRequest } from './pages';
 import { SECRETS } from './services/settings';
 import { handleAuditedWrite } from './triggers/audit';
@@ -53,7 +53,15 @@ export const assignOfferSlugs = onDocumentWritten(
   handleOfferWrite,
 );
 
-export const runScheduledJobs = onSchedule(
-  { schedule: '* * * * *', memory: '512MiB', timeoutSeconds: 540, secrets: SECRETS },
-  () => runJobs(Date.now()),
+// Cloud Scheduler starts a run only after the previous one has ended, so reminders have their own
+// schedule, where no slow job delays them.
+const JOB_OPTIONS = { schedule: '* * * * *', memory: '512MiB' } as const;
+
+export const runPushJobs = onSchedule({ ...JOB_OPTIONS, timeoutSeconds: 120 }, () =>
+  runJobs(Date.now(), PUSH_JOBS),
+);
+
+export const runMaintenanceJobs = onSchedule(
+  { ...JOB_OPTIONS, timeoutSeconds: 540, secrets: SECRETS },
+  () => runJobs(Date.now(), MAINTENANCE_JOBS),
 );

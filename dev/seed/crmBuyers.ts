@@ -1,4 +1,4 @@
-/** Invented companies and people. They are dealt to the four Traders in turn. */
+/** Invented companies and people. They are assigned to the four Traders round-robin. */
 import type { LeadStatus } from '@tonnebook/shared/records/crm';
 
 export const DIALLING_CODES = {

@@ -2,7 +2,7 @@ import type { Role } from '@tonnebook/shared/roles';
 
 export const TEST_PASSWORD = 'tonnebook-demo';
 
-export interface TestLogin {
+interface TestLogin {
   name: string;
   email: string;
   role: Role;

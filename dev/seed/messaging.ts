@@ -1,13 +1,17 @@
+import { randomUUID } from 'node:crypto';
+import type { CommandInput } from '@tonnebook/shared/commands/index';
 import type { Lead } from '@tonnebook/shared/records/crm';
 import type { Member } from '@tonnebook/shared/records/team';
 import type { Instant } from '@tonnebook/shared/values';
 import { deliverPendingPushes } from '../../backend/src/jobs/deliverPendingPushes';
+import { storeOutboxEmail } from '../../backend/src/services/email/outbox';
+import { buildLogFields } from '../../backend/src/services/email/sendEmail';
+import { renderEmail } from '../../backend/src/services/email/template';
+import { runRecordTransaction } from '../../backend/src/services/recordTransaction';
 import { callCommand } from '../fixtures/commands';
 import { patchRecord } from '../fixtures/records';
-import { runWithFailingSmtp } from '../fixtures/smtpFailure';
 import { getInstantDaysAgo, type DemoCompany } from './demoCompany';
 
-const MAILBOX_UNAVAILABLE_CODE = 550;
 const UNREAD_DAYS = 3;
 
 const MESSAGES = [
@@ -21,19 +25,32 @@ const MESSAGES = [
   },
 ];
 
-function sendToLead(
+type DemoEmail = Omit<CommandInput<'sendComposedEmail'>, 'attachment'>;
+
+function buildEmail(
   trader: Member,
   lead: Lead,
   { subject, text }: (typeof MESSAGES)[number],
-  now: Instant,
-): Promise<unknown> {
-  const body = `Dear ${lead.contactName || 'Sir or Madam'},\n\n${text}\n\nKind regards,\n${trader.name}`;
-  return callCommand(
-    trader,
-    'sendComposedEmail',
-    { to: lead.email, subject, body, related: { collection: 'leads', id: lead.id } },
-    { now: Math.max(now, lead.createdAt) },
-  );
+): DemoEmail {
+  const body = `Dear ${lead.contactName},\n\n${text}\n\nKind regards,\n${trader.name}`;
+  return { to: lead.email, subject, body, related: { collection: 'leads', id: lead.id } };
+}
+
+/** Stores the email as Failed without sending it, so that the log has something to retry. */
+function insertFailedEmail(member: Member, email: DemoEmail, now: Instant): Promise<void> {
+  const { id: actorId, tenantId } = member;
+  return runRecordTransaction({ tenantId, actorId, now }, async (transaction) => {
+    const tenant = await transaction.getRecord('tenants', tenantId);
+    const context = { ...transaction.context, tenant, member, operationId: randomUUID() };
+    const message = { ...email, paragraphs: email.body.split('\n\n') };
+    const { id } = transaction.createRecord('emailLogs', {
+      ...buildLogFields(context, message),
+      status: 'Failed',
+      failure: 'addressRejected',
+      nextAttemptAt: null,
+    });
+    storeOutboxEmail(transaction, id, renderEmail(context, message));
+  });
 }
 
 async function seedEmails({ traders, records }: DemoCompany): Promise<void> {
@@ -42,22 +59,15 @@ async function seedEmails({ traders, records }: DemoCompany): Promise<void> {
     orderBy: [['createdAt', 'desc']],
   });
   for (const [traderIndex, trader] of traders.entries()) {
-    const ownLeads = leads.filter((lead) => lead.ownerId === trader.id && lead.email !== '');
+    const ownLeads = leads.filter((lead) => lead.ownerId === trader.id);
     for (const [index, message] of MESSAGES.entries()) {
       const lead = ownLeads[index];
       if (!lead) continue;
-      const sendMessage = (): Promise<unknown> =>
-        sendToLead(
-          trader,
-          lead,
-          message,
-          getInstantDaysAgo(1 + traderIndex + 4 * index, 9 + traderIndex),
-        );
-      // One email fails, so that the log has something to retry.
-      const shouldFail = traderIndex === 0 && index === 0;
-      await (shouldFail
-        ? runWithFailingSmtp(MAILBOX_UNAVAILABLE_CODE, sendMessage)
-        : sendMessage());
+      const email = buildEmail(trader, lead, message);
+      const plannedAt = getInstantDaysAgo(1 + traderIndex + 4 * index, 9 + traderIndex);
+      const now = Math.max(plannedAt, lead.createdAt);
+      if (traderIndex === 0 && index === 0) await insertFailedEmail(trader, email, now);
+      else await callCommand(trader, 'sendComposedEmail', email, { now });
     }
   }
 }

@@ -3,7 +3,7 @@ import { insertLead } from '../fixtures/records';
 import { seedBilling } from './billing';
 import { seedCompany } from './company';
 import { seedCrm, seedTimelines } from './crm';
-import { createDemoCompany } from './demoCompany';
+import { createDemoCompany, type DemoCompany } from './demoCompany';
 import { SECOND_COMPANY_LOGIN } from './logins';
 import { seedMessaging } from './messaging';
 import { seedPortal } from './portal';
@@ -12,19 +12,11 @@ import { seedQuotations } from './quotations';
 import { seedReports } from './reports';
 import { seedTeam } from './team';
 
-/** Each step builds on the records of the steps before it. */
-const SEED_STEPS = [
-  seedCompany,
-  seedPrices,
-  seedCrm,
-  seedQuotations,
-  seedBilling,
-  seedReports,
-  seedPortal,
-  seedTeam,
-  seedMessaging,
-  seedTimelines,
-];
+type SeedStep = (company: DemoCompany) => Promise<void>;
+
+async function runSequentially(company: DemoCompany, steps: SeedStep[]): Promise<void> {
+  for (const runStep of steps) await runStep(company);
+}
 
 async function seedSecondCompany(): Promise<void> {
   const admin = await createCompany(SECOND_COMPANY_LOGIN, {
@@ -40,8 +32,18 @@ async function seedSecondCompany(): Promise<void> {
   });
 }
 
+/** Each stage needs the records of the stages before it. Its branches write separate documents. */
 export async function seedCompanies(): Promise<void> {
   const company = await createDemoCompany();
-  for (const runStep of SEED_STEPS) await runStep(company);
-  await seedSecondCompany();
+  await Promise.all([
+    seedCompany(company),
+    seedPrices(company),
+    seedCrm(company),
+    seedSecondCompany(),
+  ]);
+  await Promise.all([
+    runSequentially(company, [seedBilling, seedReports]),
+    runSequentially(company, [seedQuotations, seedPortal, seedTeam]),
+  ]);
+  await runSequentially(company, [seedMessaging, seedTimelines]);
 }

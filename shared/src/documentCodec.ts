@@ -9,7 +9,12 @@ function isPlainObject(value: unknown): value is DocumentFields {
 }
 
 function isTimestamp(value: unknown): value is { toMillis(): number } {
-  return typeof value === 'object' && value !== null && 'toMillis' in value;
+  return (
+    typeof value === 'object' &&
+    value !== null &&
+    'toMillis' in value &&
+    typeof value.toMillis === 'function'
+  );
 }
 
 /** Converts a record's field, or a query's filter value, to what Firestore stores. */

@@ -24,7 +24,7 @@ export const datedRateSchema = z
   });
 
 /** Returns the same key for both directions: `'USD', 'AED'` → `AED-USD`. */
-export function getCurrencyPair(firstCurrency: CurrencyCode, secondCurrency: CurrencyCode): string {
+function getCurrencyPair(firstCurrency: CurrencyCode, secondCurrency: CurrencyCode): string {
   return [firstCurrency, secondCurrency].sort().join('-');
 }
 

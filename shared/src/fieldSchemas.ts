@@ -2,6 +2,7 @@
 import Big from 'big.js';
 import * as z from 'zod';
 import { isValidTimeZone } from './dates';
+import { isPositiveDecimal } from './deals/amounts';
 import { COUNTRY_NAMES } from './reference/countries';
 import { CURRENCY_NAMES } from './reference/currencies';
 
@@ -26,15 +27,19 @@ export function buildDecimalSchema(maxPlaces: number): z.ZodString {
     });
 }
 
-const isPositive = (value: string): boolean => new Big(value).gt(0);
-
 export const amountSchema = buildDecimalSchema(2).refine(
   (value) => !value.startsWith('-'),
   'validation.notNegative',
 );
-export const positiveAmountSchema = buildDecimalSchema(2).refine(isPositive, 'validation.positive');
-export const tonnesSchema = buildDecimalSchema(3).refine(isPositive, 'validation.positive');
-export const exchangeRateSchema = buildDecimalSchema(20).refine(isPositive, 'validation.positive');
+export const positiveAmountSchema = buildDecimalSchema(2).refine(
+  isPositiveDecimal,
+  'validation.positive',
+);
+export const tonnesSchema = buildDecimalSchema(3).refine(isPositiveDecimal, 'validation.positive');
+export const exchangeRateSchema = buildDecimalSchema(20).refine(
+  isPositiveDecimal,
+  'validation.positive',
+);
 export const percentSchema = buildDecimalSchema(4).refine(
   (value) => !value.startsWith('-') && new Big(value).lte(100),
   'validation.percent',
@@ -70,3 +75,20 @@ export const passwordSchema = z
   .string()
   .min(10, 'validation.passwordLength')
   .max(256, 'validation.tooLong');
+
+/** Accepts the empty string, which is what an unfilled form field holds, or a value of `schema`. */
+export function buildOptionalSchema(schema: z.ZodType<string, string>): z.ZodString {
+  return z.string().superRefine((value, context) => {
+    const issue = value === '' ? undefined : schema.safeParse(value).error?.issues[0];
+    if (issue) context.addIssue({ code: 'custom', message: issue.message, continue: false });
+  });
+}
+
+/** A whole number from 0 to `maxValue`, as a decimal string. */
+export function buildCountSchema(maxValue: number): z.ZodString {
+  return z
+    .string()
+    .min(1, { error: 'validation.required', abort: true })
+    .regex(/^\d+$/, { error: 'contracts.validation.wholeNumber', abort: true })
+    .refine((value) => Number(value) <= maxValue, { error: 'validation.tooLarge', abort: true });
+}

@@ -13,6 +13,11 @@ export function formatAmount(amount: Decimal): string {
   return groupThousands(roundMoney(amount));
 }
 
+/** `'-7200.5'` → `−7,200.50`, with a typographic minus sign. */
+export function formatSignedAmount(amount: Decimal): string {
+  return formatAmount(amount).replace('-', '−');
+}
+
 /** `'7200.5', 'USD'` → `USD 7,200.50` */
 export function formatMoney(amount: Decimal, currency: CurrencyCode): string {
   return `${currency} ${formatAmount(amount)}`;

@@ -3,6 +3,7 @@ import Big from 'big.js';
 import * as z from 'zod';
 import {
   amountSchema,
+  buildOptionalSchema,
   buildRequiredTextSchema,
   percentSchema,
   positiveAmountSchema,
@@ -16,10 +17,7 @@ export const MAX_LINE_COUNT = 100;
 
 /** The form keeps the other basis's text, so that switching back loses nothing. */
 const ignoredTextSchema = z.string();
-const optionalAmountSchema = z.string().check((context) => {
-  const issue = context.value && amountSchema.safeParse(context.value).error?.issues[0];
-  if (issue) context.issues.push({ code: 'custom', message: issue.message, input: context.value });
-});
+const optionalAmountSchema = buildOptionalSchema(amountSchema);
 const commonFields = { grade: buildRequiredTextSchema(60), tonnes: tonnesSchema };
 
 export const lineInputSchema = z.discriminatedUnion('priceBasis', [

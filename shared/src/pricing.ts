@@ -34,7 +34,7 @@ export function sumLineTonnes(lines: readonly Pick<QuoteLine, 'tonnes'>[]): Deci
 }
 
 /** (LME price × percent + premium), converted from USD and then rounded once. */
-export function calculateLmeUnitPrice({
+function calculateLmeUnitPrice({
   lmePrice,
   percent,
   premiumUsd,

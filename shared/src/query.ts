@@ -1,5 +1,8 @@
 import type { CollectionName, RecordTypes } from './collections';
 
+/** Firestore's limit for the values of an `in` filter. */
+export const MAX_IN_FILTER_VALUES = 30;
+
 export type FieldName<Name extends CollectionName> = Name extends unknown
   ? keyof RecordTypes[Name] & string
   : never;

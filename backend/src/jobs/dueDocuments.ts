@@ -1,8 +1,12 @@
+import { SYSTEM_ACTOR_ID, type RecordBase } from '@tonnebook/shared/records/base';
 import type { Instant } from '@tonnebook/shared/values';
 import type { Query } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import { firestore } from '../services/firebase';
+import { runRecordTransaction, type RecordTransaction } from '../services/recordTransaction';
 import { decodeSnapshot } from '../services/references';
+
+const CONCURRENT_TRANSACTION_COUNT = 50;
 
 /** Every tenant's documents whose timestamp `fieldName` is at or before `now`, earliest first. */
 export function buildDueQuery(collectionId: string, fieldName: string, now: Instant): Query {
@@ -30,4 +34,17 @@ export async function processDocuments<Item>(
     if (page.size < pageSize) return;
     page = await query.limit(pageSize).startAfter(page.docs.at(-1)).get();
   }
+}
+
+/** Runs `processRecord` in one transaction per match. It must read the record again. */
+export function processRecords(
+  query: Query,
+  now: Instant,
+  processRecord: (transaction: RecordTransaction, recordId: string) => Promise<void>,
+): Promise<void> {
+  return processDocuments<RecordBase>(query, CONCURRENT_TRANSACTION_COUNT, ({ id, tenantId }) =>
+    runRecordTransaction({ tenantId, actorId: SYSTEM_ACTOR_ID, now }, (transaction) =>
+      processRecord(transaction, id),
+    ),
+  );
 }

@@ -1,14 +1,12 @@
 import { getBusinessDate } from '@tonnebook/shared/dates';
 import { formatDate, formatMoney } from '@tonnebook/shared/format';
 import { getExpiryInstant, getQuotationStatus } from '@tonnebook/shared/quotations';
-import { SYSTEM_ACTOR_ID } from '@tonnebook/shared/records/base';
 import type { Quotation } from '@tonnebook/shared/records/quotation';
 import type { Instant, IsoDate } from '@tonnebook/shared/values';
 import { createNotification } from '../services/notifications/createNotification';
-import { runRecordTransaction, type RecordTransaction } from '../services/recordTransaction';
-import { buildDueQuery, processDocuments } from './dueDocuments';
+import type { RecordTransaction } from '../services/recordTransaction';
+import { buildDueQuery, processRecords } from './dueDocuments';
 
-const PAGE_SIZE = 20;
 const DUE_FIELDS = ['expiresAt', 'expiryNoticeAt'] as const;
 
 function notifyOfExpiry(
@@ -51,12 +49,6 @@ async function checkQuotation(transaction: RecordTransaction, quotationId: strin
 
 /** Stores the Expired status, and notifies the trader of a Sent quotation once, the day before. */
 export async function expireQuotations(now: Instant): Promise<void> {
-  for (const dueField of DUE_FIELDS) {
-    const query = buildDueQuery('quotations', dueField, now);
-    await processDocuments<Quotation>(query, PAGE_SIZE, ({ id, tenantId }) =>
-      runRecordTransaction({ tenantId, actorId: SYSTEM_ACTOR_ID, now }, (transaction) =>
-        checkQuotation(transaction, id),
-      ),
-    );
-  }
+  for (const dueField of DUE_FIELDS)
+    await processRecords(buildDueQuery('quotations', dueField, now), now, checkQuotation);
 }

@@ -15,21 +15,25 @@ import { sendTaskReminders } from './sendTaskReminders';
  */
 type Job = (now: Instant) => Promise<void>;
 
-const JOBS: Record<string, Job> = {
+export const PUSH_JOBS = { deliverPendingPushes, sendTaskReminders };
+
+/** A run of these can take minutes, as when it deletes a company or the SMTP server is down. */
+export const MAINTENANCE_JOBS = {
   checkPushReceipts,
   deleteDueCompanies,
-  deliverPendingPushes,
   expireQuotations,
   markOverdueReceivables,
   removeUnusedMedia,
   retryEmails,
-  sendTaskReminders,
 };
 
-/** Runs every job. A failing job is logged and does not stop the others. */
-export async function runJobs(now: Instant): Promise<void> {
+/** A failing job is logged and does not stop the others. */
+export async function runJobs(
+  now: Instant,
+  jobs: Record<string, Job> = { ...PUSH_JOBS, ...MAINTENANCE_JOBS },
+): Promise<void> {
   await Promise.all(
-    Object.entries(JOBS).map(([jobName, runJob]) =>
+    Object.entries(jobs).map(([jobName, runJob]) =>
       runJob(now).catch((error: unknown) => logger.error(`Job ${jobName} failed`, error)),
     ),
   );

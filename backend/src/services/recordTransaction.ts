@@ -13,6 +13,7 @@ import { getCollection } from './references';
 const MAX_TRANSACTION_ATTEMPTS = 15;
 
 type DeferredWrite = (transaction: Transaction) => void;
+type SideEffect = () => Promise<unknown>;
 
 /**
  * Typed reads and writes in one Firestore transaction. Firestore requires all reads before any
@@ -21,6 +22,7 @@ type DeferredWrite = (transaction: Transaction) => void;
  */
 export class RecordTransaction extends RecordReader {
   private readonly deferredWrites: DeferredWrite[] = [];
+  private readonly sideEffects: SideEffect[] = [];
 
   constructor(
     readonly context: WriteContext,
@@ -32,6 +34,11 @@ export class RecordTransaction extends RecordReader {
 
   deferWrite(write: DeferredWrite): void {
     this.deferredWrites.push(write);
+  }
+
+  /** `sideEffect` runs only if this attempt commits, and before `runRecordTransaction` resolves. */
+  deferSideEffect(sideEffect: SideEffect): void {
+    this.sideEffects.push(sideEffect);
   }
 
   createRecord<Name extends CollectionName>(
@@ -80,20 +87,37 @@ export class RecordTransaction extends RecordReader {
   applyDeferredWrites(): void {
     for (const write of this.deferredWrites) write(this.firestoreTransaction);
   }
+
+  async runSideEffects(): Promise<void> {
+    await Promise.all(this.sideEffects.map((sideEffect) => sideEffect()));
+  }
 }
 
-/** `callback` runs again on contention, so it must have no side effects outside `transaction`. */
-export function runRecordTransaction<Result>(
+/** `callback` runs again on contention, so it must pass any side effect to `deferSideEffect`. */
+export async function runRecordTransaction<Result>(
   context: WriteContext,
   callback: (transaction: RecordTransaction) => Promise<Result>,
 ): Promise<Result> {
-  return firestore.runTransaction(
+  const committedAttempt = await firestore.runTransaction(
     async (firestoreTransaction) => {
       const transaction = new RecordTransaction(context, firestoreTransaction);
       const result = await callback(transaction);
       transaction.applyDeferredWrites();
-      return result;
+      return { transaction, result };
     },
     { maxAttempts: MAX_TRANSACTION_ATTEMPTS },
+  );
+  await committedAttempt.transaction.runSideEffects();
+  return committedAttempt.result;
+}
+
+/** Runs `callback` on one consistent snapshot, without taking locks. */
+export function runReadOnlyTransaction<Result>(
+  context: WriteContext,
+  callback: (records: RecordReader) => Promise<Result>,
+): Promise<Result> {
+  return firestore.runTransaction(
+    (firestoreTransaction) => callback(new RecordTransaction(context, firestoreTransaction)),
+    { readOnly: true },
   );
 }

@@ -72,7 +72,7 @@ describe('an invoice due on 31 March in a Dubai company @billing', () => {
     expect(await listOverdueNotifications(tenant)).toEqual([]);
   });
 
-  it('is picked up by the next run when a run fails halfway', async () => {
+  it('is processed by the next run when a run fails halfway', async () => {
     await markOverdueReceivables(DUBAI_MIDNIGHT);
     const tenant = await createTestTenant();
     await createInvoiceDueOn31March(tenant);
@@ -99,5 +99,16 @@ describe('an invoice due on 31 March in a Dubai company @billing', () => {
       status: 'Open',
       overdueCheckAt: Date.parse('2026-03-31T23:00Z'),
     });
+  });
+
+  it('becomes Overdue without a notification while a deletion can still be cancelled', async () => {
+    const tenant = await createTestTenant();
+    const { shipment } = await createInvoiceDueOn31March(tenant);
+    await patchRecord(tenant.admin, 'tenants', tenant.tenantId, { deletionDueAt: Date.now() });
+
+    await markOverdueReceivables(DUBAI_MIDNIGHT);
+
+    expect((await getShipmentInvoice(shipment)).status).toBe('Overdue');
+    expect(await listOverdueNotifications(tenant)).toEqual([]);
   });
 });

@@ -4,8 +4,7 @@ import { callCommand, callCommandWithOtp } from '../../../dev/fixtures/commands'
 import { createInvoicedDeal, createPayment, getShipmentInvoice } from '../../../dev/fixtures/deals';
 import { patchRecord } from '../../../dev/fixtures/records';
 import { createTestTenant, type TestTenant } from '../../../dev/fixtures/testTenant';
-
-const CONTENTION_TIMEOUT_MS = 240_000;
+import { serializeTransactionRetries } from '../support/transactionRetries';
 
 let tenant: TestTenant;
 beforeAll(async () => {
@@ -58,32 +57,29 @@ describe('createPayment @billing', () => {
     });
   });
 
-  it(
-    'accepts exactly ten of 50 simultaneous payments of 1,000 against 10,000',
-    async () => {
-      const { invoice, shipment } = await createInvoicedDeal(tenant.trader);
+  it('accepts exactly ten of 50 simultaneous payments of 1,000 against 10,000', async () => {
+    const { invoice, shipment } = await createInvoicedDeal(tenant.trader);
+    serializeTransactionRetries();
 
-      const outcomes = await Promise.all(
-        Array.from({ length: 50 }, () =>
-          createPayment(tenant.trader, invoice.id, { amount: '1000' }).then(
-            () => 'accepted',
-            (error) => error.code,
-          ),
+    const outcomes = await Promise.all(
+      Array.from({ length: 50 }, () =>
+        createPayment(tenant.trader, invoice.id, { amount: '1000' }).then(
+          () => 'accepted',
+          (error) => error.code,
         ),
-      );
+      ),
+    );
 
-      expect(outcomes.sort()).toEqual([
-        ...Array(10).fill('accepted'),
-        ...Array(40).fill('payment-exceeds-balance'),
-      ]);
-      expect(await listPayments(invoice.id)).toHaveLength(10);
-      expect(await getShipmentInvoice(shipment)).toMatchObject({
-        paid: '10000.00',
-        status: 'Paid',
-      });
-    },
-    CONTENTION_TIMEOUT_MS,
-  );
+    expect(outcomes.sort()).toEqual([
+      ...Array(10).fill('accepted'),
+      ...Array(40).fill('payment-exceeds-balance'),
+    ]);
+    expect(await listPayments(invoice.id)).toHaveLength(10);
+    expect(await getShipmentInvoice(shipment)).toMatchObject({
+      paid: '10000.00',
+      status: 'Paid',
+    });
+  });
 
   it('records the same payment once when it is sent twice', async () => {
     const { invoice, shipment } = await createInvoicedDeal(tenant.trader);

@@ -5,6 +5,7 @@ import { insertOffer, insertPublicOffer } from '../../../dev/fixtures/offers';
 import { requestPage } from '../../../dev/fixtures/pages';
 import { patchRecord } from '../../../dev/fixtures/records';
 import { createTestTenant, type TestTenant } from '../../../dev/fixtures/testTenant';
+import { PUBLIC_BASE_URL } from '../../src/services/settings';
 
 const MAX_PAGE_BYTES = 30_000;
 
@@ -29,6 +30,14 @@ describe('the gallery page', () => {
     await insertPublicOffer((await createTestTenant()).trader, { title: 'Other company' });
 
     expect(await listOfferTitles()).toEqual(['Newer', 'Older']);
+  });
+
+  it('loads a logo that was stored under an earlier base URL from the current one', async () => {
+    const logoPath = `/media/${tenant.tenantId}/${'a'.repeat(32)}`;
+    const logoUrl = `https://previous.example${logoPath}`;
+    await patchRecord(tenant.admin, 'tenants', tenant.tenantId, { logoUrl });
+
+    expect((await requestPage(galleryUrl)).text).toContain(PUBLIC_BASE_URL.value() + logoPath);
   });
 
   it('filters by grade', async () => {

@@ -142,3 +142,17 @@ describe('uploading KYC documents', () => {
     expect(await findMedia(tenantId, retained.url)).toBeDefined();
   });
 });
+
+describe('the file of an uploaded document', () => {
+  it.each([
+    ['a resend clears the draft', () => callCommand(trader, 'sendKycLink', { customerId })],
+    ['an upload request also removes it', ({ id }) => postForm({ upload: '', remove: id })],
+  ])('is deleted when %s', async (_description, discardDocument) => {
+    await uploadFiles(buildPdfFile('passport.pdf'));
+    const [document] = await listDraftDocuments();
+
+    await discardDocument(document);
+
+    expect(await findMedia(tenantId, document.url)).toBeUndefined();
+  });
+});

@@ -109,4 +109,15 @@ describe('deleteOffer', () => {
     expect((await requestPage(url)).text).toContain('This offer is not available');
     expect(await findMedia(tenantId, photos[0])).toBeUndefined();
   });
+
+  it("keeps a colleague's photos when a replay names their offer", async () => {
+    const images = [await drawScrapPicture('copperWire', 'test')];
+    const otherOffer = await insertOffer(manager, { images });
+    const options = { operationId: 'delete-once' };
+    await callCommand(trader, 'deleteOffer', { offerId: (await insertOffer(trader)).id }, options);
+
+    await callCommand(trader, 'deleteOffer', { offerId: otherOffer.id }, options);
+
+    expect(await findMedia(tenantId, otherOffer.photos[0])).toBeDefined();
+  });
 });

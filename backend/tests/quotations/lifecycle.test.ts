@@ -50,6 +50,20 @@ describe('repriceQuotation', () => {
     expect((await applyCommand('repriceQuotation', quotation)).total).toBe(expectedTotal);
   });
 
+  it('keeps the new trader of a Draft that was reassigned without its Lost lead', async () => {
+    const { manager, trader, colleague, records } = await createTestTenant();
+    const lead = await insertLead(trader, { status: 'Lost', lostReason: 'Price' });
+    const { id } = await createQuotation(trader, lead);
+    await callCommand(manager, 'reassignMemberWork', {
+      memberId: trader.id,
+      ownerId: colleague.id,
+    });
+
+    await callCommand(colleague, 'repriceQuotation', { quotationId: id });
+
+    expect((await records.getRecord('quotations', id)).traderId).toBe(colleague.id);
+  });
+
   it('writes nothing when the prices are unchanged', async () => {
     const draft = await quoteCopper();
 

@@ -17,6 +17,8 @@ const { members, createRecordAs, updateRecordAs } = describeOwnerWrites({
     ...INVALID_CONTACT_FIELDS,
     ['11 grades', { grades: Array(11).fill('Zorba') }],
     ['a grade that is not text', { grades: [{ code: 'Zorba' }] }],
+    ['a numeric grade', { grades: [5] }],
+    ['a null grade', { grades: [null] }],
     ['notes of 4,001 characters', { notes: 'x'.repeat(4001) }],
     ['an unknown status', { status: 'Archived' }],
     ['Lost without a reason', { status: 'Lost', closedAt: serverTimestamp() }],
@@ -39,6 +41,16 @@ describe('lead write rules', () => {
 
     return assertSucceeds(createRecordAs(members.trader, fields));
   });
+
+  it.each([
+    ['no grades', { grades: [] }],
+    ['a name with no search token', { company: '***' }],
+    ['an apostrophe and a plus in the email', { email: "o'neil+scrap@oz-metal.example" }],
+  ])('allows a lead with %s', (_description, input) =>
+    assertSucceeds(
+      createRecordAs(members.trader, buildNewLead({ ...INPUT, ...input }, members.trader.id, 0)),
+    ),
+  );
 
   it('allows losing a lead with a reason at the request time', () =>
     assertSucceeds(

@@ -28,6 +28,7 @@ const { members, createRecordAs, updateRecordAs } = describeOwnerWrites({
     ['a title of 201 characters', { title: 'x'.repeat(201) }],
     ['a linkedLabel of 201 characters', { linkedLabel: 'x'.repeat(201) }],
     ['a dueAt that is text', { dueAt: '2099-01-01' }],
+    ['a dueAt in the year 9999', { dueAt: new Date('9999-12-31') }],
     ['a numeric done', { done: 0 }],
     ['completedAt on an open task', { completedAt: serverTimestamp() }],
     ['a completion without completedAt', { ...COMPLETION, completedAt: null }],

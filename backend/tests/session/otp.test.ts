@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '@tonnebook/shared/dates';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { callCommand, requestOtpCode } from '../../../dev/fixtures/commands';
-import { listEmails } from '../../../dev/fixtures/inbox';
+import { listEmails, waitForOtpCode } from '../../../dev/fixtures/inbox';
 import {
   createTestTenant,
   generateEmailAddress,
@@ -40,6 +40,16 @@ async function submitWrongCodes(code: string, attemptCount: number) {
 describe('a one-time code', () => {
   it('is required', async () => {
     expect(await getOutcome(submitCode())).toBe('otp-required');
+  });
+
+  it('in the latest email works after its request was repeated', async () => {
+    const request = { commandName: 'changeMemberRole', input };
+    await callCommand(tenant.admin, 'requestOtp', request, { operationId: 'request-1' });
+    await callCommand(tenant.admin, 'requestOtp', request, { operationId: 'request-1' });
+
+    const result = submitCode(await waitForOtpCode(tenant.admin.email));
+
+    expect(await getOutcome(result)).toBe('success');
   });
 
   it('is stored only as an Argon2id hash', async () => {

@@ -35,9 +35,13 @@ export const INVALID_CONTACT_FIELDS: FieldCase[] = [
   ['a company of 121 characters', { company: 'x'.repeat(121) }],
   ['a numeric contactName', { contactName: 5 }],
   ['an email of 255 characters', { email: 'x'.repeat(255) }],
+  ['two addresses in email', { email: 'a@test.example, b@test.example' }],
   ['a null phone', { phone: null }],
   ['a country name', { country: 'India' }],
   ['searchTokens that are not a list', { searchTokens: 'oz' }],
+  ['a map in searchTokens', { searchTokens: [{ toMillis: 1 }] }],
+  ['a number in searchTokens', { searchTokens: [5] }],
+  ['150,001 characters of searchTokens', { searchTokens: ['x'.repeat(150_001)] }],
   ['2,001 searchTokens', { searchTokens: Array(2001).fill('x') }],
 ];
 
@@ -105,6 +109,11 @@ export function describeOwnerWrites(subject: OwnerWriteSubject) {
         createRecordAs(members.otherTenantAdmin, { [ownerField]: members.otherTenantAdmin.id }),
       ));
 
+    it.each(['has space', '__prefixed', 'x'.repeat(129)])(
+      'denies an id that commands reject, case %#',
+      (recordId) => assertFails(createRecordAs(members.trader, {}, { recordId })),
+    );
+
     it('denies a deactivated owner', async () => {
       const { admin, trader } = await createTestTenant();
       await patchRecord(admin, 'members', trader.id, { active: false });
@@ -112,10 +121,10 @@ export function describeOwnerWrites(subject: OwnerWriteSubject) {
       await assertFails(createRecordAs(trader, {}, { owner: trader }));
     });
 
-    it('denies the owner giving the record away', () =>
+    it('denies the owner reassigning the record', () =>
       assertFails(updateRecordAs(members.trader, { [ownerField]: members.colleague.id })));
 
-    it('denies a colleague taking the record', () =>
+    it('denies a colleague reassigning the record to themselves', () =>
       assertFails(updateRecordAs(members.colleague, { [ownerField]: members.colleague.id })));
 
     it('denies removing a field', () =>

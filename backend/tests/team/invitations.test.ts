@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { DAY_MS } from '@tonnebook/shared/dates';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { DAY_MS, HOUR_MS } from '@tonnebook/shared/dates';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { callCommand, callCommandWithOtp } from '../../../dev/fixtures/commands';
 import { listEmails } from '../../../dev/fixtures/inbox';
 import { requestPage } from '../../../dev/fixtures/pages';
@@ -12,7 +12,9 @@ import {
   type TestTenant,
 } from '../../../dev/fixtures/testTenant';
 import { TEST_PASSWORD } from '../../../dev/seed/logins';
+import { retryEmails } from '../../src/jobs/retryEmails';
 import { auth } from '../../src/services/firebase';
+import { RecordTransaction } from '../../src/services/recordTransaction';
 import { addSecondAdmin, callWithToken, createAuthAccount, getOutcome } from './support';
 
 let tenant: TestTenant;
@@ -43,6 +45,17 @@ describe('inviteMember', () => {
     const result = inviteMember(tenant.admin, { email: tenant.trader.email.toUpperCase() });
 
     expect(await getOutcome(result)).toBe('already-member');
+  });
+
+  it('leaves the email to the retry job when the function stops after the commit', async () => {
+    const input = buildInput();
+    vi.spyOn(RecordTransaction.prototype, 'runSideEffects').mockResolvedValueOnce();
+    await callCommand(tenant.admin, 'inviteMember', input);
+    expect(await listEmails(input.email)).toEqual([]);
+
+    await retryEmails(Date.now() + HOUR_MS);
+
+    expect(await previewCode((await readEmailedInvitation(input.email)).code)).toBe('success');
   });
 
   it('rejects an address with a pending invitation', async () => {

@@ -7,7 +7,7 @@ import {
   paymentInputSchema,
 } from '../deals/billingInput';
 import type { CurrencyLedger, CustomerBalance } from '../deals/ledger';
-import { idSchema } from '../fieldSchemas';
+import { dateSchema, idSchema } from '../fieldSchemas';
 import type { EncodedFile } from '../files';
 import { ALL_ROLES, MANAGER_ROLES } from '../roles';
 import { declareResult, defineCommand } from './definition';
@@ -68,10 +68,10 @@ export const billingCommands = {
     input: z.object({ customerId: idSchema }),
     result: declareResult<CustomerBalance[]>(),
   }),
-  /** Covers the receivables of every trader, with one ledger per currency. */
+  /** One ledger per currency, for every trader. Without `fromDate` it is the whole history. */
   getCustomerLedgers: defineCommand({
     access: ALL_ROLES,
-    input: z.object({ customerId: idSchema }),
+    input: z.object({ customerId: idSchema, fromDate: dateSchema.nullish() }),
     result: declareResult<CurrencyLedger[]>(),
   }),
   getReceivablesAgeing: defineCommand({

@@ -15,6 +15,7 @@ export type ImportsErrorCode =
   | 'import-workbook-too-large'
   | 'import-too-many-rows'
   | 'import-too-many-columns'
+  | 'import-too-many-rates'
   | 'import-no-rows'
   | 'import-not-utf8'
   | 'import-unclosed-quote'

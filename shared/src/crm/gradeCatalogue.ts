@@ -25,8 +25,6 @@ export const gradeChangesSchema = gradeInputSchema
   .extend({ isArchived: z.boolean() })
   .partial();
 
-export type GradeChanges = z.infer<typeof gradeChangesSchema>;
-
 export interface CatalogueGrade extends Grade {
   isArchived: boolean;
   /** 0 for a standard grade that the company has not changed. */

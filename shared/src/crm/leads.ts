@@ -8,11 +8,13 @@ import type { Instant } from '../values';
 import { CONTACT_FIELD_SCHEMAS, EMPTY_CONTACT } from './buyers';
 import { buildCompanyKey } from './duplicates';
 
+export const MAX_LEAD_GRADES = 10;
+
 export const lostReasonSchema = buildOptionalTextSchema(300);
 
 const leadFieldsSchema = z.object({
   ...CONTACT_FIELD_SCHEMAS,
-  grades: z.array(buildRequiredTextSchema(60)).max(10, 'crm.validation.tooManyGrades'),
+  grades: z.array(buildRequiredTextSchema(60)).max(MAX_LEAD_GRADES, 'crm.validation.tooManyGrades'),
   notes: buildOptionalTextSchema(4000),
   status: z.enum(LEAD_STATUSES),
   lostReason: lostReasonSchema,

@@ -1,12 +1,12 @@
 import * as z from 'zod';
 import {
   amountSchema,
+  buildOptionalSchema,
   buildOptionalTextSchema,
   buildRequiredTextSchema,
   dateSchema,
   positiveAmountSchema,
 } from '../fieldSchemas';
-import { buildOptionalSchema } from './optionalInput';
 
 export const paymentInputSchema = z.object({
   amount: positiveAmountSchema,

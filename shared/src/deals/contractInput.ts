@@ -1,5 +1,7 @@
 import * as z from 'zod';
 import {
+  buildCountSchema,
+  buildOptionalSchema,
   buildOptionalTextSchema,
   currencySchema,
   dateSchema,
@@ -9,7 +11,6 @@ import {
 } from '../fieldSchemas';
 import { lineInputsSchema } from '../lineInput';
 import { isIncoterm } from '../reference/incoterms';
-import { buildCountSchema, buildOptionalSchema } from './optionalInput';
 
 const MAX_PAYMENT_DAYS = 730;
 

@@ -1,8 +1,14 @@
+import { addMonths, getMonth, getMonthStart } from '../dates';
 import { subtractMoney, sumMoney } from '../money';
 import type { CreditNote, Payment, Receivable } from '../records/billing';
 import type { CurrencyCode, Decimal, IsoDate } from '../values';
 import { getAbsoluteAmount, isPositiveDecimal, ZERO_AMOUNT } from './amounts';
 import { getReceivableStatus } from './receivables';
+
+export const LEDGER_PERIODS = ['quarter', 'year', 'all'] as const;
+export type LedgerPeriod = (typeof LEDGER_PERIODS)[number];
+
+const PERIOD_MONTH_COUNTS = { quarter: 3, year: 12 };
 
 // Entries of one date are listed in this order, so that a debt precedes what settles it.
 const ENTRY_KINDS = [
@@ -48,14 +54,24 @@ export interface CustomerBalance {
 export interface CurrencyLedger extends CustomerBalance {
   /** The day on which the ledger was built, which a cached copy keeps. */
   statementDate: IsoDate;
+  /** The first day that `entries` covers. `null` is the whole history. */
+  fromDate: IsoDate | null;
+  /** The running balance before the first entry. */
+  openingBalance: Decimal;
   /** Oldest first. */
   entries: LedgerEntry[];
 }
 
-interface CustomerRecords {
+export interface CustomerRecords {
   receivables: readonly Receivable[];
   payments: readonly Payment[];
   creditNotes: readonly CreditNote[];
+}
+
+/** A period consists of calendar months, of which the current one is the last. */
+export function getLedgerStart(period: LedgerPeriod, today: IsoDate): IsoDate | null {
+  if (period === 'all') return null;
+  return getMonthStart(addMonths(getMonth(today), 1 - PERIOD_MONTH_COUNTS[period]));
 }
 
 function negateAmount(amount: Decimal): Decimal {
@@ -113,6 +129,14 @@ function comparePostings(first: Posting, second: Posting): number {
   );
 }
 
+/** The current balance with `postings` undone. */
+function calculateOpeningBalance(
+  { outstanding, credit }: CustomerBalance,
+  postings: readonly Posting[],
+): Decimal {
+  return subtractMoney(outstanding, sumMoney([credit, ...postings.map(({ amount }) => amount)]));
+}
+
 /** Returns one balance per currency that `receivables` or `creditNotes` use, by currency code. */
 export function calculateCustomerBalances(
   { receivables, creditNotes }: Omit<CustomerRecords, 'payments'>,
@@ -134,23 +158,32 @@ export function calculateCustomerBalances(
   });
 }
 
-/** Applying customer credit moves no money, so it has no entry. */
-export function buildCustomerLedgers(records: CustomerRecords, today: IsoDate): CurrencyLedger[] {
-  const postings = [
+/**
+ * Applying customer credit moves no money, so it has no entry. With `fromDate`, `records` needs
+ * only the records dated since then, the unpaid receivables and the unapplied credit notes.
+ */
+export function buildCustomerLedgers(
+  records: CustomerRecords,
+  today: IsoDate,
+  fromDate: IsoDate | null = null,
+): CurrencyLedger[] {
+  const allPostings = [
     ...records.receivables.flatMap(listReceivablePostings),
     ...records.payments.flatMap(listPaymentPostings),
     ...records.creditNotes.map(buildCreditNotePosting),
   ].sort(comparePostings);
 
   return calculateCustomerBalances(records, today).map((balance) => {
-    let runningBalance = ZERO_AMOUNT;
-    const entries = postings
-      .filter((posting) => posting.currency === balance.currency)
-      .map((posting) => {
-        runningBalance = sumMoney([runningBalance, posting.amount]);
-        return { ...posting, runningBalance };
-      });
-    return { ...balance, statementDate: today, entries };
+    const postings = allPostings.filter(
+      ({ currency, date }) => currency === balance.currency && date >= (fromDate ?? ''),
+    );
+    const openingBalance = fromDate ? calculateOpeningBalance(balance, postings) : ZERO_AMOUNT;
+    let runningBalance = openingBalance;
+    const entries = postings.map((posting) => {
+      runningBalance = sumMoney([runningBalance, posting.amount]);
+      return { ...posting, runningBalance };
+    });
+    return { ...balance, statementDate: today, fromDate, openingBalance, entries };
   });
 }
 

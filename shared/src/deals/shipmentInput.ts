@@ -1,13 +1,14 @@
 import * as z from 'zod';
 import { isValidContainerNumber, normalizeContainerNumber } from '../containerNumber';
 import {
+  buildCountSchema,
   buildDecimalSchema,
+  buildOptionalSchema,
   buildOptionalTextSchema,
   buildRequiredTextSchema,
   dateSchema,
 } from '../fieldSchemas';
 import { MAX_LINE_COUNT } from '../lineInput';
-import { buildCountSchema, buildOptionalSchema } from './optionalInput';
 
 export const MAX_CONTAINER_ROWS = 100;
 const MAX_CONTAINER_COUNT = 999;

@@ -1,3 +1,4 @@
+import { MAX_LEAD_GRADES } from '../crm/leads';
 import { emailSchema, optionalPhoneSchema } from '../fieldSchemas';
 import { LEAD_STATUSES, type LeadStatus } from '../records/crm';
 import type { Grade } from '../reference/grades';
@@ -6,7 +7,6 @@ import type { ImportIssue, ImportIssueCode } from './preview';
 import { buildIssue } from './rows';
 import type { Cell } from './table';
 
-const MAX_GRADE_COUNT = 10;
 /** Google Contacts joins the values of one cell with `:::`. */
 const VALUE_SEPARATOR = /:::|[;,|\n،]| \/ /;
 const STATUS_ALIASES: Record<LeadStatus, string[]> = {
@@ -91,12 +91,12 @@ export function parseGradeCells(
   });
   const codes = [...new Set(names.flatMap((name) => findCode(name) ?? []))];
   const unknownNames = names.filter((name) => !findCode(name));
-  const excessCodes = codes.slice(MAX_GRADE_COUNT);
+  const excessCodes = codes.slice(MAX_LEAD_GRADES);
   const issues: ImportIssue[] = [];
   if (unknownNames.length > 0) issues.push(buildIssue('unknown-grade', unknownNames.join(', ')));
   if (excessCodes.length > 0) issues.push(buildIssue('too-many-grades', excessCodes.join(', ')));
   return {
-    value: codes.slice(0, MAX_GRADE_COUNT),
+    value: codes.slice(0, MAX_LEAD_GRADES),
     issues,
     unusedTexts: [...unknownNames, ...excessCodes],
   };

@@ -5,6 +5,8 @@ import { METALS } from '../reference/metals';
 
 export const MAX_IMPORT_ROWS = 10_000;
 export const MAX_IMPORT_COLUMNS = 500;
+/** As many as the largest price file holds. A preview of far more would exceed the response limit. */
+export const MAX_IMPORT_RATES = MAX_IMPORT_ROWS * METALS.length;
 export const MAX_IMPORT_BYTES = 5 * 1024 * 1024;
 /** The number of records that one import command stores. */
 export const IMPORT_BATCH_SIZES = { leads: 100, prices: 1000, rates: 200 };

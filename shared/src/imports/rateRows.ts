@@ -1,5 +1,6 @@
 import Big from 'big.js';
 import { parseAmountInput, type DecimalSeparator } from '../decimalInput';
+import { AppError } from '../errors';
 import { formatExchangeRate, getExchangeRateId } from '../exchangeRates';
 import { currencySchema, exchangeRateSchema } from '../fieldSchemas';
 import type { DatedRate } from '../records/price';
@@ -7,7 +8,7 @@ import type { IsoDate } from '../values';
 import { listValueCells, parseDatedRows, resolveCellFormats, type ValueCell } from './datedRows';
 import { findCurrencyPair } from './headerRules';
 import { parseNumberCell } from './numberCells';
-import type { ImportOptions } from './options';
+import { MAX_IMPORT_RATES, type ImportOptions } from './options';
 import { hasUnansweredQuestion, type ImportRow, type ParsedRows } from './preview';
 import {
   buildInvalidRow,
@@ -77,7 +78,20 @@ function parseRateCell(
   return buildReadyRow(row, { fromCurrency, toCurrency, rate, date });
 }
 
+function assertRateCount(table: Table): void {
+  const rateCount = table.rows.reduce(
+    (count, row) => count + listValueCells(table, row, ['rate']).length,
+    0,
+  );
+  if (rateCount <= MAX_IMPORT_RATES) return;
+  throw new AppError(
+    'import-too-many-rates',
+    `rateCount must be at most ${MAX_IMPORT_RATES}, received ${rateCount}`,
+  );
+}
+
 export function parseRateRows(table: Table, options: ImportOptions): ParsedRows<DatedRate> {
+  assertRateCount(table);
   const missingFields = (['date', 'rate'] as const).filter((field) => !hasField(table, field));
   const { dateOrder, decimalSeparator, questions } = resolveCellFormats(
     table,

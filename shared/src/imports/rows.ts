@@ -48,7 +48,7 @@ export function parseTableRows<Item>(
   );
 }
 
-export interface RowReview {
+interface RowReview {
   status: ImportRow<unknown>['status'];
   issue: ImportIssue;
 }

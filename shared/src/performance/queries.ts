@@ -16,7 +16,7 @@ interface PerformanceScope extends Omit<MetricScope, 'period'> {
   now: Instant;
 }
 
-export interface ComponentQueries {
+interface ComponentQueries {
   wonValue: QueryDefinition<'contracts'>;
   conversion: QueryDefinition<'leads'>;
   tasksOnTime: QueryDefinition<'tasks'>;

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { pickChangedFields } from '../changedFields';
 import {
+  buildOptionalSchema,
   buildOptionalTextSchema,
   buildRequiredTextSchema,
   currencySchema,
@@ -15,11 +16,6 @@ import { formatDeliveryTerms, isIncoterm } from '../reference/incoterms';
 
 export const MAX_OFFER_PHOTOS = 10;
 
-const optionalPriceSchema = z.string().superRefine((price, context) => {
-  const issue = price && positiveAmountSchema.safeParse(price).error?.issues[0];
-  if (issue) context.addIssue(issue.message);
-});
-
 export const offerInputSchema = z.object({
   title: buildRequiredTextSchema(120),
   description: buildOptionalTextSchema(2000),
@@ -30,7 +26,7 @@ export const offerInputSchema = z.object({
     .string()
     .refine((code): boolean => code === '' || isIncoterm(code), 'validation.invalid'),
   /** The empty string means "on request". */
-  price: optionalPriceSchema,
+  price: buildOptionalSchema(positiveAmountSchema),
   currency: currencySchema,
   /** Stored URLs, and the local URIs of photos that are not uploaded yet. */
   photos: z.array(z.string()).max(MAX_OFFER_PHOTOS),

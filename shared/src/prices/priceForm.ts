@@ -1,19 +1,14 @@
 import * as z from 'zod';
 import { AppError } from '../errors';
-import { dateSchema, positiveAmountSchema } from '../fieldSchemas';
+import { buildOptionalSchema, dateSchema, positiveAmountSchema } from '../fieldSchemas';
 import type { MetalPrice } from '../records/price';
 import { METALS } from '../reference/metals';
 import type { IsoDate } from '../values';
 
-const optionalPriceSchema = z.string().superRefine((price, context) => {
-  const [issue] = price === '' ? [] : (positiveAmountSchema.safeParse(price).error?.issues ?? []);
-  if (issue) context.addIssue(issue.message);
-});
-
 /** One day's prices in USD per tonne. An absent or empty price leaves that metal unchanged. */
 export const dailyPricesSchema = z.object({
   date: dateSchema,
-  prices: z.partialRecord(z.enum(METALS), optionalPriceSchema),
+  prices: z.partialRecord(z.enum(METALS), buildOptionalSchema(positiveAmountSchema)),
 });
 
 export type DailyPrices = z.infer<typeof dailyPricesSchema>;

@@ -9,7 +9,7 @@ export type PriceRange = (typeof PRICE_RANGES)[number];
 
 const RANGE_DAY_COUNTS: Record<PriceRange, number> = { week: 7, month: 30, quarter: 91, year: 365 };
 
-export function getRangeStart(range: PriceRange, endDate: IsoDate): IsoDate {
+function getRangeStart(range: PriceRange, endDate: IsoDate): IsoDate {
   return addDays(endDate, -RANGE_DAY_COUNTS[range]);
 }
 

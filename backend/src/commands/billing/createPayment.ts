@@ -3,8 +3,8 @@ import { assertWithinBalance, calculateSettledAmount } from '@tonnebook/shared/d
 import { formatMoney } from '@tonnebook/shared/format';
 import { roundMoney, sumMoney } from '@tonnebook/shared/money';
 import type { MemberContext } from '../../services/context';
-import { notifyDealMembers } from '../../services/deals/notifications';
 import { updateSettlement } from '../../services/deals/receivables';
+import { notifyOwnerAndManagers } from '../../services/notifications/notifyOwnerAndManagers';
 import { runOperation } from '../../services/operations';
 
 export function createPayment(
@@ -43,7 +43,7 @@ export function createPayment(
     transaction.updateRecord('contracts', contractId, {
       paid: sumMoney([contract.paid, settledAmount]),
     });
-    await notifyDealMembers(transaction, traderId, {
+    await notifyOwnerAndManagers(transaction, traderId, {
       title: 'Payment received',
       body: `${customerName} paid ${formatMoney(payment.amount, currency)} on ${number}.`,
       link: { collection: 'receivables', id: receivableId },

@@ -1,17 +1,17 @@
 import type { CommandResult, ParsedInput } from '@tonnebook/shared/commands/index';
 import { buildCustomerLedgers } from '@tonnebook/shared/deals/ledger';
 import type { MemberContext } from '../../services/context';
+import { loadLedgerRecords } from '../../services/deals/customerRecords';
+import { runReadOnlyTransaction } from '../../services/recordTransaction';
 
-export async function getCustomerLedgers(
-  { records, member, today }: MemberContext,
-  { customerId }: ParsedInput<'getCustomerLedgers'>,
+export function getCustomerLedgers(
+  context: MemberContext,
+  { customerId, fromDate }: ParsedInput<'getCustomerLedgers'>,
 ): Promise<CommandResult<'getCustomerLedgers'>> {
-  await records.getAccessibleRecord(member, 'customers', customerId);
-  const filters = [['customerId', '==', customerId]] as const;
-  const [receivables, payments, creditNotes] = await Promise.all([
-    records.listRecords({ collection: 'receivables', filters }),
-    records.listRecords({ collection: 'payments', filters }),
-    records.listRecords({ collection: 'creditNotes', filters }),
-  ]);
-  return buildCustomerLedgers({ receivables, payments, creditNotes }, today);
+  // Separate reads could see a new payment without the balance that it reduced.
+  return runReadOnlyTransaction(context, async (records) => {
+    await records.getAccessibleRecord(context.member, 'customers', customerId);
+    const ledgerRecords = await loadLedgerRecords(records, customerId, fromDate ?? undefined);
+    return buildCustomerLedgers(ledgerRecords, context.today, fromDate);
+  });
 }

@@ -4,10 +4,12 @@ import { buildOpenWorkQueries } from '@tonnebook/shared/crm/openWork';
 import type { QueryDefinition } from '@tonnebook/shared/query';
 import type { MemberContext } from '../../services/context';
 import { assertActiveAssignee } from '../../services/crm/assignments';
-import { moveBuyers, REASSIGNMENT_BATCH_SIZE } from '../../services/crm/reassignment';
+import { moveBuyers } from '../../services/crm/reassignment';
 import { createNotification } from '../../services/notifications/createNotification';
 import { findCommittedOperation, runOperation } from '../../services/operations';
 import { runRecordTransaction, type RecordTransaction } from '../../services/recordTransaction';
+
+const REASSIGNMENT_BATCH_SIZE = 30;
 
 type BatchMover = (transaction: RecordTransaction, recordIds: string[]) => unknown;
 

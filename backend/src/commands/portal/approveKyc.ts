@@ -8,7 +8,7 @@ export function approveKyc(
   input: ParsedInput<'approveKyc'>,
 ): Promise<null> {
   return runOperation(context, async (transaction) => {
-    const kycState = await startKycReview(transaction, context, input, 'Approved');
+    const { kycState } = await startKycReview(transaction, context, input, 'Approved');
     transaction.updateRecord('customers', input.customerId, kycState);
     return null;
   });

@@ -7,11 +7,12 @@ export async function deleteOffer(
   context: MemberContext,
   { offerId }: ParsedInput<'deleteOffer'>,
 ): Promise<null> {
-  await runOperation(context, async (transaction) => {
+  const deletedOfferId = await runOperation(context, async (transaction) => {
     const offer = await transaction.getAccessibleRecord(context.member, 'offers', offerId);
     transaction.deleteRecord('offers', offer);
-    return null;
+    return offerId;
   });
-  await removeRecordMedia(context.tenantId, { kind: 'offerPhoto', recordId: offerId });
+  // A replay skips the access check, so it uses the id in the receipt and not the one in its input.
+  await removeRecordMedia(context.tenantId, { kind: 'offerPhoto', recordId: deletedOfferId });
   return null;
 }

@@ -3,9 +3,8 @@ import { AppError } from '@tonnebook/shared/errors';
 import { isManager } from '@tonnebook/shared/permissions';
 import { canSendKycLink } from '@tonnebook/shared/portal/kyc';
 import type { MemberContext } from '../../services/context';
-import { sendEmail } from '../../services/email/sendEmail';
-import { assertCanSendEmail } from '../../services/email/sendingLimits';
-import { buildKycEmail, buildKycUrl, issueKycLink } from '../../services/kyc/kycLinks';
+import { getEmailOutcome } from '../../services/email/sendEmail';
+import { buildKycUrl, issueKycLink } from '../../services/kyc/kycLinks';
 import { findLinkToken, generateLinkToken } from '../../services/linkTokens';
 import { runOperation } from '../../services/operations';
 
@@ -13,13 +12,11 @@ export async function sendKycLink(
   context: MemberContext,
   { customerId }: ParsedInput<'sendKycLink'>,
 ): Promise<CommandResult<'sendKycLink'>> {
-  const { member, tenant, operationId } = context;
-  const customer = await context.records.getAccessibleRecord(member, 'customers', customerId);
-  if (customer.email) await assertCanSendEmail(context);
-
+  const { member, operationId } = context;
   const token = generateLinkToken();
-  await runOperation(context, async (transaction) => {
-    const { kycStatus } = await transaction.getRecord('customers', customerId);
+  const isEmailed = await runOperation(context, async (transaction) => {
+    const customer = await transaction.getAccessibleRecord(member, 'customers', customerId);
+    const { kycStatus } = customer;
     if (!canSendKycLink(member, kycStatus)) {
       throw new AppError(
         'kyc-link-not-allowed',
@@ -29,18 +26,17 @@ export async function sendKycLink(
     const isRejected = kycStatus === 'Rejected';
     await issueKycLink(
       transaction,
-      { customerId, token, isPrefilled: isRejected && isManager(member) },
+      context,
+      { customer, token, isPrefilled: isRejected && isManager(member) },
       { kycStatus: isRejected ? 'Rejected' : 'Sent' },
     );
-    return null;
+    return customer.email !== '';
   });
   // A receipt holds no secret, so a replay cannot return the first request's link.
   if (!(await findLinkToken(token, 'kyc'))) {
     throw new AppError('already-exists', `Operation ${operationId} has already issued its link`);
   }
 
-  const url = buildKycUrl(token);
-  if (!customer.email) return { url, emailStatus: null };
-  const { status } = await sendEmail(context, buildKycEmail(tenant, customer, token));
-  return { url, emailStatus: status };
+  const emailStatus = isEmailed ? (await getEmailOutcome(context)).status : null;
+  return { url: buildKycUrl(token), emailStatus };
 }

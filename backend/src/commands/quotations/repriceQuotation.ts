@@ -24,6 +24,8 @@ export function repriceQuotation(
       ...buildBuyerFields(await transaction.getRecord(collection, id), quotation.number),
       ...priceLines(lines, await loadMarketData(transaction, currency, today)),
       issueDate: today,
+      // `reassignMemberWork` moves an open quotation without its closed lead.
+      traderId: quotation.traderId,
     };
     if (isDeepStrictEqual({ ...quotation, ...patch }, quotation)) return { version, previousTotal };
     transaction.updateRecord('quotations', quotationId, patch);

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { OtpPurpose } from '@tonnebook/shared/commands/definition';
 import {
   getOtpPurpose,
@@ -36,7 +37,9 @@ export async function requestOtp(
   if (!purpose) throw new AppError('invalid-input', `Command ${name} takes no one-time code`);
 
   const { code, attemptsLeft } = await issueOtpCode(context, { purpose, commandName: name, input });
-  const email = await sendEmail(context, {
+  // A repeated request replaces the code, so it needs its own email.
+  const emailContext = { ...context, operationId: randomUUID() };
+  const email = await sendEmail(emailContext, {
     to: context.member.email,
     subject: `Your code to ${ACTION_DESCRIPTIONS[purpose]}`,
     paragraphs: [

@@ -16,9 +16,9 @@ import {
   assertContractNotClosed,
   assertNotBeforeContractDate,
 } from '../../services/deals/contracts';
-import { notifyDealMembers } from '../../services/deals/notifications';
 import { issueReceivable } from '../../services/deals/receivables';
 import { loadShipmentWithContract } from '../../services/deals/shipments';
+import { notifyOwnerAndManagers } from '../../services/notifications/notifyOwnerAndManagers';
 import { runOperation } from '../../services/operations';
 
 export function advanceShipmentStatus(
@@ -69,7 +69,7 @@ export function advanceShipmentStatus(
       ),
     });
     if (status === 'Delivered') {
-      await notifyDealMembers(transaction, contract.traderId, {
+      await notifyOwnerAndManagers(transaction, contract.traderId, {
         title: 'Shipment delivered',
         body: `${formatTonnes(shipment.tonnes)} on ${contract.number} reached ${contract.customerName}.`,
         link: { collection: 'shipments', id: shipmentId },

@@ -23,7 +23,7 @@ export interface OfferFilters {
   before?: number;
 }
 
-export interface OfferPage {
+interface OfferPage {
   offers: MaterialOffer[];
   nextFilters: OfferFilters | undefined;
 }

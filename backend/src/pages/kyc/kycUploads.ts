@@ -19,7 +19,7 @@ export const MIME_TYPES_BY_EXTENSION: Record<string, string> = {
 
 const MAX_FILE_NAME_LENGTH = 120;
 
-export interface KycUploads {
+interface KycUploads {
   documents: KycDocument[];
   /** One for each rejected file. */
   errorMessages: string[];

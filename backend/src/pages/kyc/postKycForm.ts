@@ -1,10 +1,9 @@
 import type { KycDocument, KycSubmission } from '@tonnebook/shared/records/kyc';
-import { MANAGER_ROLES } from '@tonnebook/shared/roles';
 import { EMPTY_KYC_DRAFT, saveKycCase } from '../../services/kyc/kycCases';
 import { removeUnusedKycDocuments } from '../../services/kyc/kycDocuments';
 import { buildKycUrl } from '../../services/kyc/kycLinks';
 import { markLinkTokenUsed } from '../../services/linkTokens';
-import { createNotification } from '../../services/notifications/createNotification';
+import { notifyOwnerAndManagers } from '../../services/notifications/notifyOwnerAndManagers';
 import type { RecordTransaction } from '../../services/recordTransaction';
 import {
   buildRedirect,
@@ -48,19 +47,11 @@ async function recordSubmission(
     kycRejectionReason: '',
   });
 
-  const reviewers = await transaction.listRecords({
-    collection: 'members',
-    filters: [['role', 'in', MANAGER_ROLES]],
+  await notifyOwnerAndManagers(transaction, customer.ownerId, {
+    title: 'KYC submitted',
+    body: `${customer.company} sent its details and documents for review.`,
+    link: { collection: 'customers', id: customer.id },
   });
-  const reviewerIds = reviewers.filter(({ active }) => active).map(({ id }) => id);
-  for (const recipientId of new Set([customer.ownerId, ...reviewerIds])) {
-    createNotification(transaction, {
-      recipientId,
-      title: 'KYC submitted',
-      body: `${customer.company} sent its details and documents for review.`,
-      link: { collection: 'customers', id: customer.id },
-    });
-  }
 }
 
 /** Handles the Upload, Remove and Submit buttons. Each saves what has been typed and chosen. */
@@ -87,6 +78,6 @@ export async function postKycForm(request: PageRequest<'token'>): Promise<PageRe
   });
 
   const { tenant, customer } = sessionOrPage;
-  if (!form.has('upload')) await removeUnusedKycDocuments(tenant.id, customer.id);
+  if (isSubmitting || form.has('remove')) await removeUnusedKycDocuments(tenant.id, customer.id);
   return response;
 }

@@ -3,6 +3,7 @@ import { getInitials } from '@tonnebook/shared/format';
 import { html, SafeHtml } from '@tonnebook/shared/html';
 import { DEFAULT_BRANDING } from '@tonnebook/shared/records/branding';
 import type { Tenant } from '@tonnebook/shared/records/team';
+import { getPublicMediaUrl } from '../../services/media/mediaUrls';
 import type { PageResponse } from '../route';
 import { renderIcon } from './icons';
 import { buildBaseStyles } from './styles';
@@ -47,7 +48,7 @@ function buildContentSecurityPolicy(styles: string, script: string | undefined):
 function renderBrand({ tenant, homeUrl }: Page): SafeHtml {
   const monogram = tenant ? getInitials(tenant.name) : renderIcon('ingots');
   const logo = tenant?.logoUrl
-    ? html`<img src="${tenant.logoUrl}" alt="" />`
+    ? html`<img src="${getPublicMediaUrl(tenant.logoUrl)}" alt="" />`
     : html`<span class="monogram" aria-hidden="true">${monogram}</span>`;
   const brand = html`${logo}<span dir="auto">${tenant?.name ?? PRODUCT_NAME}</span>`;
   return homeUrl

@@ -16,8 +16,7 @@ import { isManager, type Viewer } from '@tonnebook/shared/permissions';
 import type { CommissionLineFields } from '@tonnebook/shared/records/commission';
 import type { IsoDate, IsoMonth } from '@tonnebook/shared/values';
 import type { MemberContext } from '../context';
-import { firestore } from '../firebase';
-import { RecordTransaction } from '../recordTransaction';
+import { runReadOnlyTransaction } from '../recordTransaction';
 import { loadMonthLines } from './monthLines';
 import { listByShipmentIds, loadCommissionScope, type CommissionScope } from './scope';
 
@@ -40,21 +39,17 @@ export function readCommission<Result>(
   callback: (scope: ReportScope) => Promise<Result>,
 ): Promise<Result> {
   const traderId = getVisibleTraderId(context.member, requestedTraderId);
-  return firestore.runTransaction(
-    async (firestoreTransaction) => {
-      const records = new RecordTransaction(context, firestoreTransaction);
-      const [scope, members] = await Promise.all([
-        loadCommissionScope(records, traderId),
-        traderId
-          ? Promise.all([records.getRecord('members', traderId)])
-          : records.listRecords({ collection: 'members' }),
-      ]);
-      const names = new Map(members.map((member) => [member.id, member.name]));
-      const getTraderName = (id: string): string => names.get(id) ?? '';
-      return callback({ ...scope, today: context.today, getTraderName });
-    },
-    { readOnly: true },
-  );
+  return runReadOnlyTransaction(context, async (records) => {
+    const [scope, members] = await Promise.all([
+      loadCommissionScope(records, traderId),
+      traderId
+        ? Promise.all([records.getRecord('members', traderId)])
+        : records.listRecords({ collection: 'members' }),
+    ]);
+    const names = new Map(members.map((member) => [member.id, member.name]));
+    const getTraderName = (id: string): string => names.get(id) ?? '';
+    return callback({ ...scope, today: context.today, getTraderName });
+  });
 }
 
 export async function summarizeMonth(

@@ -1,11 +1,10 @@
+import { splitIntoBatches } from '@tonnebook/shared/batches';
 import type { Buyer } from '@tonnebook/shared/crm/buyers';
 import { OPEN_QUOTATION_STATUSES } from '@tonnebook/shared/crm/openWork';
+import { MAX_IN_FILTER_VALUES } from '@tonnebook/shared/query';
 import { LINKED_COLLECTIONS } from '@tonnebook/shared/records/crm';
 import type { RecordTransaction } from '../recordTransaction';
 import { getBuyerRecords } from './buyers';
-
-/** The number of values that Firestore allows in an `in` filter. */
-export const REASSIGNMENT_BATCH_SIZE = 30;
 
 async function moveLinkedRecords(
   transaction: RecordTransaction,
@@ -60,9 +59,8 @@ export async function moveBuyers(
   }
 
   const movedBuyers = movedGroups.map(([buyer]) => buyer);
-  for (let index = 0; index < movedBuyers.length; index += REASSIGNMENT_BATCH_SIZE) {
-    const batchIds = movedBuyers.slice(index, index + REASSIGNMENT_BATCH_SIZE).map(({ id }) => id);
+  const movedIds = movedBuyers.map(({ id }) => id);
+  for (const batchIds of splitIntoBatches(movedIds, MAX_IN_FILTER_VALUES))
     await moveLinkedRecords(transaction, batchIds, ownerId);
-  }
   return movedBuyers;
 }

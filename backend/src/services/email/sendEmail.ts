@@ -3,7 +3,8 @@ import type { EmailOutcome } from '@tonnebook/shared/commands/messaging';
 import { DAY_MS } from '@tonnebook/shared/dates';
 import type { RecordFields } from '@tonnebook/shared/records/base';
 import type { EmailLog } from '@tonnebook/shared/records/messaging';
-import { runRecordTransaction } from '../recordTransaction';
+import { RecordReader } from '../recordReader';
+import { runRecordTransaction, type RecordTransaction } from '../recordTransaction';
 import { buildLease, sendLeasedEmail } from './attempts';
 import type { EmailContext, EmailMessage } from './message';
 import { storeOutboxEmail } from './outbox';
@@ -17,7 +18,7 @@ function buildEmailId({ member, operationId }: EmailContext): string {
   return createHash('sha256').update(`${member.id}:${operationId}`).digest('hex').slice(0, 32);
 }
 
-function buildLogFields(
+export function buildLogFields(
   { member, now }: EmailContext,
   message: EmailMessage,
 ): RecordFields<EmailLog> {
@@ -38,25 +39,38 @@ function buildLogFields(
 }
 
 /**
- * Logs and sends `message`, once per `operationId`. Call it outside a transaction. An SMTP error
- * gives status Failed. It throws if the sender is unverified or over quota, except for the app's
- * own emails to that sender.
+ * Logs `message` in `transaction`, once per `operationId`, and sends it after the commit. If the
+ * function stops before sending, the retry job sends it. It throws if the sender is unverified or
+ * over quota, except for the app's own emails to that sender.
  */
+export async function queueEmail(
+  transaction: RecordTransaction,
+  context: EmailContext,
+  message: EmailMessage,
+): Promise<void> {
+  const id = buildEmailId(context);
+  if (await transaction.findRecord('emailLogs', id)) return;
+  if (message.isComposed || message.to !== context.member.email)
+    await consumeEmailQuota(transaction, context);
+
+  const email = renderEmail(context, message);
+  const log = transaction.createRecord('emailLogs', buildLogFields(context, message), id);
+  if (log.retryExpiresAt !== null) storeOutboxEmail(transaction, id, email);
+  transaction.deferSideEffect(() => sendLeasedEmail(context, log, email));
+}
+
+/** Returns the status of the email that `queueEmail` has logged for `context`. */
+export async function getEmailOutcome(context: EmailContext): Promise<EmailOutcome> {
+  const records = new RecordReader(context.tenantId);
+  const { id, status } = await records.getRecord('emailLogs', buildEmailId(context));
+  return { id, status };
+}
+
+/** Runs `queueEmail` in its own transaction. An SMTP error gives status Failed. */
 export async function sendEmail(
   context: EmailContext,
   message: EmailMessage,
 ): Promise<EmailOutcome> {
-  const id = buildEmailId(context);
-  const email = renderEmail(context, message);
-  const { log, isReplay } = await runRecordTransaction(context, async (transaction) => {
-    const existingLog = await transaction.findRecord('emailLogs', id);
-    if (existingLog) return { log: existingLog, isReplay: true };
-
-    if (message.isComposed || message.to !== context.member.email)
-      await consumeEmailQuota(transaction, context);
-    const newLog = transaction.createRecord('emailLogs', buildLogFields(context, message), id);
-    if (newLog.retryExpiresAt !== null) storeOutboxEmail(transaction, id, email);
-    return { log: newLog, isReplay: false };
-  });
-  return isReplay ? { id, status: log.status } : sendLeasedEmail(context, log, email);
+  await runRecordTransaction(context, (transaction) => queueEmail(transaction, context, message));
+  return getEmailOutcome(context);
 }

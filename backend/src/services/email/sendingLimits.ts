@@ -44,11 +44,6 @@ function addEmailToUsage(
   return { date, countsByMember: { ...countsByMember, [member.id]: memberCount + 1 } };
 }
 
-/** Lets a command fail before it writes anything, if `sendEmail` would reject its email. */
-export async function assertCanSendEmail(context: EmailContext): Promise<void> {
-  addEmailToUsage(context, await getEmailUsageReference(context.tenantId).get());
-}
-
 export async function consumeEmailQuota(
   transaction: RecordTransaction,
   context: EmailContext,

@@ -2,12 +2,10 @@ import { splitIntoBatches } from '@tonnebook/shared/batches';
 import type { CollectionName, RecordTypes } from '@tonnebook/shared/collections';
 import { buildCompanyKey } from '@tonnebook/shared/crm/duplicates';
 import { listDuplicateKeys } from '@tonnebook/shared/imports/leadRows';
-import type { FieldName } from '@tonnebook/shared/query';
+import { MAX_IN_FILTER_VALUES, type FieldName } from '@tonnebook/shared/query';
 import type { ContactFields } from '@tonnebook/shared/records/crm';
 import type { RecordReader } from '../recordReader';
 
-/** Firestore's limit for an `in` filter. */
-const MAX_FILTER_VALUES = 30;
 const CONCURRENT_QUERY_COUNT = 10;
 
 /** Yields the records whose `field` is one of `values`, and reads no others. */
@@ -17,7 +15,7 @@ export async function* iterateMatchingRecords<Name extends CollectionName>(
   field: FieldName<Name>,
   values: readonly string[],
 ): AsyncGenerator<RecordTypes[Name]> {
-  const valueLists = splitIntoBatches([...new Set(values)], MAX_FILTER_VALUES);
+  const valueLists = splitIntoBatches([...new Set(values)], MAX_IN_FILTER_VALUES);
   for (const concurrentLists of splitIntoBatches(valueLists, CONCURRENT_QUERY_COUNT)) {
     const results = await Promise.all(
       concurrentLists.map((list) =>

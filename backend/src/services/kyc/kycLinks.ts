@@ -3,14 +3,17 @@ import { KYC_LINK_VALIDITY_DAYS } from '@tonnebook/shared/portal/kyc';
 import type { Customer } from '@tonnebook/shared/records/crm';
 import type { KycState } from '@tonnebook/shared/records/kyc';
 import type { Tenant } from '@tonnebook/shared/records/team';
+import type { MemberContext } from '../context';
 import type { EmailMessage } from '../email/message';
+import { queueEmail } from '../email/sendEmail';
 import { storeLinkToken } from '../linkTokens';
 import type { RecordTransaction } from '../recordTransaction';
 import { PUBLIC_BASE_URL } from '../settings';
 import { EMPTY_KYC_DRAFT, getKycCase, saveKycCase } from './kycCases';
+import { removeUnusedKycDocuments } from './kycDocuments';
 
 interface NewKycLink {
-  customerId: string;
+  customer: Customer;
   token: string;
   /** True opens the form with the last submission, which the link's holder can then read. */
   isPrefilled: boolean;
@@ -20,22 +23,8 @@ export function buildKycUrl(token: string): string {
   return `${PUBLIC_BASE_URL.value()}/kyc/${token}`;
 }
 
-/** Replaces the customer's link and its draft, and writes `kycState` to the customer. */
-export async function issueKycLink(
-  transaction: RecordTransaction,
-  { customerId, token, isPrefilled }: NewKycLink,
-  kycState: KycState,
-): Promise<void> {
-  const expiresAt = transaction.context.now + KYC_LINK_VALIDITY_DAYS * DAY_MS;
-  await storeLinkToken(transaction, token, { purpose: 'kyc', subjectId: customerId, expiresAt });
-  const { submission } = await getKycCase(transaction, customerId);
-  const draft = isPrefilled && submission ? submission : EMPTY_KYC_DRAFT;
-  saveKycCase(transaction, customerId, { draft, submission });
-  transaction.updateRecord('customers', customerId, { ...kycState, kycLinkExpiresAt: expiresAt });
-}
-
 /** The email asks for corrections while the customer has a `kycRejectionReason`. */
-export function buildKycEmail(tenant: Tenant, customer: Customer, token: string): EmailMessage {
+function buildKycEmail(tenant: Tenant, customer: Customer, token: string): EmailMessage {
   const { company, kycRejectionReason } = customer;
   const request = kycRejectionReason
     ? [`We could not approve the details of ${company} yet:`, kycRejectionReason]
@@ -60,4 +49,25 @@ export function buildKycEmail(tenant: Tenant, customer: Customer, token: string)
     related: { collection: 'customers', id: customer.id },
     containsSecret: true,
   };
+}
+
+/** Replaces the customer's link and its draft, writes `kycState`, and emails the link if it can. */
+export async function issueKycLink(
+  transaction: RecordTransaction,
+  context: MemberContext,
+  { customer, token, isPrefilled }: NewKycLink,
+  kycState: KycState,
+): Promise<void> {
+  const expiresAt = context.now + KYC_LINK_VALIDITY_DAYS * DAY_MS;
+  await storeLinkToken(transaction, token, { purpose: 'kyc', subjectId: customer.id, expiresAt });
+  transaction.updateRecord('customers', customer.id, { ...kycState, kycLinkExpiresAt: expiresAt });
+
+  const { submission } = await getKycCase(transaction, customer.id);
+  const draft = isPrefilled && submission ? submission : EMPTY_KYC_DRAFT;
+  saveKycCase(transaction, customer.id, { draft, submission });
+  transaction.deferSideEffect(() => removeUnusedKycDocuments(context.tenantId, customer.id));
+
+  if (!customer.email) return;
+  const message = buildKycEmail(context.tenant, { ...customer, ...kycState }, token);
+  await queueEmail(transaction, context, message);
 }

@@ -1,5 +1,6 @@
 import type { ParsedInput } from '@tonnebook/shared/commands/index';
 import { AppError } from '@tonnebook/shared/errors';
+import type { Customer } from '@tonnebook/shared/records/crm';
 import type { KycState } from '@tonnebook/shared/records/kyc';
 import type { MemberContext } from '../context';
 import { createNotification } from '../notifications/createNotification';
@@ -14,7 +15,7 @@ export async function startKycReview(
   { member, now }: MemberContext,
   { customerId, submittedAt }: ParsedInput<'approveKyc'>,
   kycStatus: 'Approved' | 'Rejected',
-): Promise<KycState> {
+): Promise<{ customer: Customer; kycState: KycState }> {
   const customer = await transaction.getAccessibleRecord(member, 'customers', customerId);
   if (customer.kycStatus !== 'Submitted' || customer.kycSubmittedAt !== submittedAt) {
     throw new AppError(
@@ -28,5 +29,5 @@ export async function startKycReview(
     body: `${member.name} ${kycStatus.toLowerCase()} the details of ${customer.company}.`,
     link: { collection: 'customers', id: customerId },
   });
-  return { kycStatus, kycReviewedAt: now, kycReviewerId: member.id };
+  return { customer, kycState: { kycStatus, kycReviewedAt: now, kycReviewerId: member.id } };
 }

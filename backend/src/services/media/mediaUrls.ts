@@ -6,7 +6,7 @@ import { MEDIA_SIGNING_KEY, PUBLIC_BASE_URL } from '../settings';
 const SIGNED_URL_LIFETIME_MS = 10 * MINUTE_MS;
 const MEDIA_PATH_PATTERN = /\/media\/([\w-]{1,128})\/([\da-f]{32})$/;
 
-export interface MediaAddress {
+interface MediaAddress {
   tenantId: string;
   mediaId: string;
 }

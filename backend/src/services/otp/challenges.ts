@@ -16,7 +16,7 @@ const MAX_UNUSED_CODES = 5;
 const COUNTER_LIFETIME_MS = 15 * MINUTE_MS;
 
 /** What a code authorizes. */
-export interface OtpAction {
+interface OtpAction {
   purpose: OtpPurpose;
   commandName: string;
   input: unknown;

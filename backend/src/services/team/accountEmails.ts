@@ -6,10 +6,11 @@ import type { Tenant } from '@tonnebook/shared/records/team';
 import { INVITATION_LIFETIME_DAYS, type InvitationInput } from '@tonnebook/shared/team/invitations';
 import type { Instant } from '@tonnebook/shared/values';
 import type { EmailMessage } from '../email/message';
-import { sendEmail } from '../email/sendEmail';
+import { queueEmail } from '../email/sendEmail';
+import type { RecordTransaction } from '../recordTransaction';
 import { PUBLIC_BASE_URL } from '../settings';
 
-type AccountEmail = Omit<EmailMessage, 'to'>;
+export type AccountEmail = Omit<EmailMessage, 'to'>;
 
 /** The first path segment of each page that an account email links to. */
 export const ACCOUNT_PAGE_PATHS = {
@@ -23,15 +24,13 @@ function buildPageUrl(page: keyof typeof ACCOUNT_PAGE_PATHS, token: string): str
 }
 
 /** The member is also the sender, so neither sender verification nor a quota applies. */
-export async function sendAccountEmail(
+export function queueAccountEmail(
+  transaction: RecordTransaction,
   { member, tenant }: SessionProfile,
   message: AccountEmail,
-  now: Instant,
 ): Promise<void> {
-  await sendEmail(
-    { tenant, member, tenantId: tenant.id, actorId: member.id, operationId: randomUUID(), now },
-    { ...message, to: member.email },
-  );
+  const context = { ...transaction.context, tenant, member, operationId: randomUUID() };
+  return queueEmail(transaction, context, { ...message, to: member.email });
 }
 
 export function buildInvitationEmail(

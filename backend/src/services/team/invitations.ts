@@ -11,8 +11,7 @@ import {
 } from '@tonnebook/shared/team/invitations';
 import type { Instant } from '@tonnebook/shared/values';
 import type { MemberContext } from '../context';
-import { sendEmail } from '../email/sendEmail';
-import { assertCanSendEmail } from '../email/sendingLimits';
+import { queueEmail } from '../email/sendEmail';
 import { findLinkToken, revokeLinkTokens, storeLinkToken, type LinkToken } from '../linkTokens';
 import { runOperation } from '../operations';
 import { RecordReader } from '../recordReader';
@@ -30,25 +29,25 @@ function generateInvitationCode(): string {
 }
 
 /** Stores a new code for the invitation that `writeInvitation` creates or updates, and emails it. */
-export async function issueInvitation(
+export function issueInvitation(
   context: MemberContext,
   writeInvitation: (transaction: RecordTransaction, issuance: Issuance) => Promise<Invitation>,
 ): Promise<null> {
   const code = generateInvitationCode();
   const expiresAt = context.now + INVITATION_LIFETIME_DAYS * DAY_MS;
-  const invitee = await runOperation(context, async (transaction) => {
-    const { id, email, role } = await writeInvitation(transaction, {
+  return runOperation(context, async (transaction) => {
+    const invitation = await writeInvitation(transaction, {
       inviterId: context.actorId,
       expiresAt,
     });
-    await assertCanSendEmail(context);
-    await storeLinkToken(transaction, code, { purpose: 'invitation', subjectId: id, expiresAt });
-    return { email, role };
+    await storeLinkToken(transaction, code, {
+      purpose: 'invitation',
+      subjectId: invitation.id,
+      expiresAt,
+    });
+    await queueEmail(transaction, context, buildInvitationEmail(context, invitation, code));
+    return null;
   });
-  // A replay stores no code, so it has none to send.
-  if (await findLinkToken(code, 'invitation'))
-    await sendEmail(context, buildInvitationEmail(context, invitee, code));
-  return null;
 }
 
 export async function getPendingInvitation(

@@ -5,7 +5,7 @@ import { revokeLinkTokens } from '../linkTokens';
 import { buildSessionRevocation, getCredentialReference } from '../members';
 import { runRecordTransaction } from '../recordTransaction';
 import { hashSecret } from '../secretHashing';
-import { PASSWORD_CHANGED_EMAIL, sendAccountEmail } from './accountEmails';
+import { PASSWORD_CHANGED_EMAIL, queueAccountEmail } from './accountEmails';
 
 /** Updates Firebase Auth and the Argon2id hash, ends every session and notifies the member. */
 export async function replacePassword(
@@ -26,6 +26,6 @@ export async function replacePassword(
       ...buildSessionRevocation(now),
       passwordChangedAt: now,
     });
+    await queueAccountEmail(transaction, profile, PASSWORD_CHANGED_EMAIL);
   });
-  await sendAccountEmail(profile, PASSWORD_CHANGED_EMAIL, now);
 }

@@ -39,4 +39,12 @@ describe('rate files', () => {
 
     expect(rows).toMatchObject([{ status: 'invalid', issues: [{ code }] }]);
   });
+
+  it('rejects a file with more than 60,000 rates', async () => {
+    const rows = Array(601).fill(`2026-02-17${',1.2'.repeat(100)}`);
+
+    const result = parseRateFile(buildCsvRequest([`Date${',GBP/USD'.repeat(100)}`, ...rows]));
+
+    await expect(result).rejects.toMatchObject({ code: 'import-too-many-rates' });
+  });
 });

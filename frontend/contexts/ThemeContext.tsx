@@ -7,7 +7,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { useColorScheme } from 'react-native';
+import { Appearance, useColorScheme } from 'react-native';
 import { DARK_THEME, LIGHT_THEME, type Theme } from '../constants/theme';
 import { useServices } from './ServicesContext';
 import { useRequiredContext } from './useRequiredContext';
@@ -32,8 +32,15 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactEleme
   useEffect(() => {
     void storage
       .getItem(PREFERENCE_KEY)
+      .catch(() => null)
       .then((stored) => setPreference(stored === 'light' || stored === 'dark' ? stored : 'system'));
   }, [storage]);
+
+  useEffect(() => {
+    // Native dialogs and menus follow this override. react-native-web lacks the function.
+    if (preference)
+      Appearance.setColorScheme?.(preference === 'system' ? 'unspecified' : preference);
+  }, [preference]);
 
   const preferenceState = useMemo<ThemePreferenceState | undefined>(
     () =>

@@ -18,7 +18,7 @@ export const SEARCHED_COLLECTIONS = [
   'receivables',
 ] as const;
 export type SearchedCollection = (typeof SEARCHED_COLLECTIONS)[number];
-export type SearchResults = { [Name in SearchedCollection]: RecordListState<RecordTypes[Name]> };
+type SearchResults = { [Name in SearchedCollection]: RecordListState<RecordTypes[Name]> };
 
 function useMatches<Name extends SearchedCollection>(
   collection: Name,

@@ -1,5 +1,7 @@
 import { MAX_REASSIGNED_BUYERS } from '@tonnebook/shared/crm/buyers';
+import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
+import { interceptBackButton } from '../utils/backButton';
 
 export interface LeadSelection {
   /** `undefined` while the list is not in selection mode. */
@@ -21,10 +23,20 @@ export function useLeadSelection(): LeadSelection {
       ),
     [],
   );
+  const stopSelecting = useCallback(() => setSelectedIds(undefined), []);
+  const isSelecting = selectedIds !== undefined;
+
+  useFocusEffect(
+    useCallback(
+      () => (isSelecting ? interceptBackButton(stopSelecting) : undefined),
+      [isSelecting, stopSelecting],
+    ),
+  );
+
   return {
     selectedIds,
     selectLeads: (leadIds) => setSelectedIds(leadIds.slice(0, MAX_REASSIGNED_BUYERS)),
     toggleLead,
-    stopSelecting: () => setSelectedIds(undefined),
+    stopSelecting,
   };
 }

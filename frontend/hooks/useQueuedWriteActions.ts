@@ -16,14 +16,32 @@ export function useQueuedWriteActions({
   const { t } = useTranslation();
   const { writeQueue, drafts } = useSession().workspace;
 
+  /** An abandoned edit would otherwise reopen with the id of a record that is saved or discarded. */
+  async function removeEditDraft(): Promise<void> {
+    if (form && drafts.getDraft(form.draftKey)?.replacedOperationId === operationId)
+      await drafts.removeDraft(form.draftKey);
+  }
+
   // The rejected write stays in the queue until its form is submitted again.
   const editAction = useAction(async () => {
     if (!form) return;
+    const currentDraft = drafts.getDraft(form.draftKey);
+    if (currentDraft && currentDraft.newRecordId !== form.draft.newRecordId) {
+      await requestConfirmation({
+        title: t('offline.replaceDraft.title'),
+        message: t('offline.replaceDraft.message'),
+        confirmLabel: t('offline.replaceDraft.confirm'),
+        isDestructive: true,
+      });
+    }
     await drafts.saveDraft(form.draftKey, { ...form.draft, replacedOperationId: operationId });
     router.push({ pathname: form.pathname, params: { ...form.params, editDraft: form.draftKey } });
   });
 
-  const retryAction = useAction(() => writeQueue.retryWrite(operationId));
+  const retryAction = useAction(async () => {
+    await writeQueue.retryWrite(operationId);
+    await removeEditDraft();
+  });
 
   const discardAction = useAction(async () => {
     await requestConfirmation({
@@ -33,6 +51,7 @@ export function useQueuedWriteActions({
       isDestructive: true,
     });
     const isDiscarded = await writeQueue.discardWrite(operationId);
+    if (isDiscarded) await removeEditDraft();
     showToast(t(isDiscarded ? 'offline.discarded' : 'offline.alreadySending'), {
       isError: !isDiscarded,
     });

@@ -1,5 +1,10 @@
 import { buildUnpaidReceivablesQuery } from '@tonnebook/shared/deals/ageing';
-import type { CurrencyLedger, CustomerBalance } from '@tonnebook/shared/deals/ledger';
+import {
+  getLedgerStart,
+  type CurrencyLedger,
+  type CustomerBalance,
+  type LedgerPeriod,
+} from '@tonnebook/shared/deals/ledger';
 import type { QueryDefinition } from '@tonnebook/shared/query';
 import type { Payment, Receivable } from '@tonnebook/shared/records/billing';
 import type { IsoDate } from '@tonnebook/shared/values';
@@ -13,6 +18,7 @@ import { useCommandQuery } from './data/useCommandQuery';
 import { useExecuteCommand } from './data/useExecuteCommand';
 import { useSubmitWrite } from './data/useSubmitWrite';
 import { useAction, type Action } from './useAction';
+import { useToday } from './useClock';
 
 export const RECEIVABLE_FILTERS = ['Overdue', 'Paid', 'Void'] as const;
 export type ReceivableFilter = (typeof RECEIVABLE_FILTERS)[number];
@@ -47,10 +53,13 @@ export function useCustomerBalances(customerId: string): QueryState<CustomerBala
   );
 }
 
-export function useCustomerLedgers(customerId: string): QueryState<CurrencyLedger[]> {
+export function useCustomerLedgers(
+  customerId: string,
+  period: LedgerPeriod,
+): QueryState<CurrencyLedger[]> {
   return useCommandQuery(
     'getCustomerLedgers',
-    { customerId },
+    { customerId, fromDate: getLedgerStart(period, useToday()) },
     { watchedCollections: WATCHED_COLLECTIONS },
   );
 }

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
-export interface SheetState {
+interface SheetState {
   isOpen: boolean;
   open(): void;
   close(): void;

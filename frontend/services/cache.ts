@@ -26,7 +26,7 @@ const DATA_SCHEMAS: Record<string, z.ZodType> = {
 type CacheEntry = z.infer<typeof entrySchema>;
 type StoredPages = RecordPages<{ id: string }>;
 
-export interface PersistedCache {
+interface PersistedCache {
   queryClient: QueryClient;
   /** The time of the newest entry that was loaded from storage. */
   lastSavedAt: number | undefined;
@@ -97,7 +97,8 @@ export async function openPersistedCache(
   const lengthsByKey = new Map<string, number>();
   let lastSavedAt: number | undefined;
 
-  const storedEntries = (await readEntries(storage, prefix))
+  // An unreadable cache must not prevent the session from opening.
+  const storedEntries = (await readEntries(storage, prefix).catch(() => []))
     .map(({ key, text }) => ({ key, length: text.length, entry: parseEntry(text) }))
     .sort((first, second) => (first.entry?.savedAt ?? 0) - (second.entry?.savedAt ?? 0));
   for (const { key, length, entry } of storedEntries) {

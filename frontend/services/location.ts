@@ -7,8 +7,11 @@ import {
   getCurrentPositionAsync,
   requestForegroundPermissionsAsync,
   reverseGeocodeAsync,
+  type LocationObject,
 } from 'expo-location';
 import { getDeviceTimeZone } from './deviceLocale';
+
+const POSITION_TIMEOUT_MS = 15_000;
 
 export interface Coordinates {
   latitude: number;
@@ -19,14 +22,25 @@ function throwUnavailable(cause: unknown): never {
   throw new AppError('location-unavailable', `The location request failed: ${String(cause)}`);
 }
 
+/** expo-location has no timeout, and indoors a position may never arrive. */
+function getPosition(): Promise<LocationObject> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(
+      () => reject(new Error(`No position within ${POSITION_TIMEOUT_MS} ms`)),
+      POSITION_TIMEOUT_MS,
+    );
+    void getCurrentPositionAsync({ accuracy: Accuracy.Low })
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timer));
+  });
+}
+
 /** Asks for permission first. Throws `location-denied` or `location-unavailable`. */
 export async function getCurrentCoordinates(): Promise<Coordinates> {
   const permission = await requestForegroundPermissionsAsync().catch(throwUnavailable);
   if (!permission.granted)
     throw new AppError('location-denied', `The location permission is ${permission.status}`);
-  const { coords } = await getCurrentPositionAsync({ accuracy: Accuracy.Low }).catch(
-    throwUnavailable,
-  );
+  const { coords } = await getPosition().catch(throwUnavailable);
   return { latitude: coords.latitude, longitude: coords.longitude };
 }
 

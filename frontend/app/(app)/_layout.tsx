@@ -1,4 +1,3 @@
-import { PortalProvider } from '@gorhom/portal';
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
@@ -6,6 +5,7 @@ import NotificationRuntime from '../../components/notifications/NotificationRunt
 import ListPrefetcher from '../../components/offline/ListPrefetcher';
 import OtpHost from '../../components/session/OtpHost';
 import ConfirmationHost from '../../components/ui/ConfirmationHost';
+import SheetHost from '../../components/ui/SheetHost';
 import { SessionContext, useSessionController } from '../../contexts/SessionContext';
 import { useStackOptions } from '../../hooks/useStackOptions';
 
@@ -18,13 +18,13 @@ export default function SignedInLayout(): ReactElement | null {
   return (
     // A role change opens a new workspace, and the key then discards every screen's state.
     <SessionContext key={session.workspace.id} value={session}>
-      <PortalProvider>
+      <SheetHost>
         <Stack screenOptions={stackOptions} />
         <NotificationRuntime />
         <ListPrefetcher />
         <ConfirmationHost />
         <OtpHost />
-      </PortalProvider>
+      </SheetHost>
     </SessionContext>
   );
 }

@@ -1,10 +1,11 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { AppLockContext } from '../../contexts/AppLockContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useAppLock } from '../../hooks/useAppLock';
+import { interceptBackButton } from '../../utils/backButton';
 import AppText from '../ui/AppText';
 import Button from '../ui/Button';
 import Column from '../ui/Column';
@@ -23,7 +24,9 @@ export default function AppLockGate({ children }: Props): ReactElement {
   const { preference, isLocked, isContentHidden, unlockAction } = useAppLock();
 
   useEffect(() => {
-    if (isLocked) Keyboard.dismiss();
+    if (!isLocked) return undefined;
+    Keyboard.dismiss();
+    return interceptBackButton(() => BackHandler.exitApp());
   }, [isLocked]);
 
   return (

@@ -5,10 +5,8 @@ import { NO_AUDIT_FILTERS, type AuditFilters } from '../../hooks/useAuditLog';
 import { useMembers } from '../../hooks/useMembers';
 import { AUDITED_COLLECTIONS, getRecordTypeName } from '../../services/audit/entrySubjects';
 import SelectInput from '../form/SelectInput';
-import Button from '../ui/Button';
 import DateInput from '../ui/DateInput';
-import Row from '../ui/Row';
-import Sheet from '../ui/Sheet';
+import FilterSheet from '../ui/FilterSheet';
 
 type Props = { filters: AuditFilters; onChange(filters: AuditFilters): void; onClose(): void };
 
@@ -36,7 +34,12 @@ export default function AuditFilterSheet({ filters, onChange, onClose }: Props):
   const areDatesReversed = filters.toDate !== '' && filters.toDate < filters.fromDate;
 
   return (
-    <Sheet title={t('team.audit.filter.title')} onClose={onClose}>
+    <FilterSheet
+      closeLabel={t('common.done')}
+      hasActiveFilters={Object.values(filters).some(Boolean)}
+      onClear={() => onChange(NO_AUDIT_FILTERS)}
+      onClose={onClose}
+    >
       <SelectInput
         label={t('team.audit.filter.user')}
         options={userOptions}
@@ -62,15 +65,6 @@ export default function AuditFilterSheet({ filters, onChange, onClose }: Props):
         errorMessage={areDatesReversed ? t('team.audit.filter.reversedDates') : undefined}
         isClearable
       />
-      <Row>
-        <Button
-          label={t('common.clear')}
-          variant="secondary"
-          isFlexible
-          onPress={() => onChange(NO_AUDIT_FILTERS)}
-        />
-        <Button label={t('common.done')} isFlexible onPress={onClose} />
-      </Row>
-    </Sheet>
+    </FilterSheet>
   );
 }

@@ -7,7 +7,7 @@ import { getRecordTypeName } from '../../services/audit/entrySubjects';
 import RecordList from '../data/RecordList';
 import StackScreen from '../layout/StackScreen';
 import EmptyState from '../ui/EmptyState';
-import IconButton from '../ui/IconButton';
+import FilterButton from '../ui/FilterButton';
 import Notice from '../ui/Notice';
 import AuditEntryRow from './AuditEntryRow';
 import AuditFilterSheet from './AuditFilterSheet';
@@ -34,14 +34,7 @@ export default function AuditLog(): ReactElement {
   return (
     <StackScreen
       title={t('team.audit.title')}
-      headerActions={
-        <IconButton
-          icon="funnel-outline"
-          label={t(isActive ? 'team.audit.filter.activeTitle' : 'team.audit.filter.title')}
-          hasIndicator={isActive}
-          onPress={filterSheet.open}
-        />
-      }
+      headerActions={<FilterButton hasActiveFilters={isActive} onPress={filterSheet.open} />}
       toolbar={
         isActive && (
           <Notice

@@ -74,7 +74,7 @@ export default function BankDetailsSheet({ onClose }: Props): ReactElement {
         <Button
           label={t('company.bank.remove')}
           icon="trash-outline"
-          variant="text"
+          variant="dangerText"
           isCompact
           isLoading={removal.isRunning}
           onPress={removal.run}

@@ -109,7 +109,7 @@ export default function PolicySheet({
         <Button
           label={t('reports.policies.remove')}
           icon="trash-outline"
-          variant="text"
+          variant="dangerText"
           isCompact
           isLoading={removeAction.isRunning}
           onPress={() => removeAction.run(policy)}

@@ -12,6 +12,7 @@ import { useSession } from '../../contexts/SessionContext';
 import AppText from '../ui/AppText';
 import Badge from '../ui/Badge';
 import Card from '../ui/Card';
+import HeadlineAmount from '../ui/HeadlineAmount';
 import Row from '../ui/Row';
 import StatRow from '../ui/StatRow';
 import AmountRow from './AmountRow';
@@ -57,9 +58,7 @@ export default function SummaryCard({
         </AppText>
         <Badge label={t(`reports.commission.state.${state}`)} tone={STATE_TONES[state]} />
       </Row>
-      <AppText role="heading" variant="display" isNumeric maxFontSizeMultiplier={1.3}>
-        {formatMoney(payable, baseCurrency)}
-      </AppText>
+      <HeadlineAmount role="heading" text={formatMoney(payable, baseCurrency)} />
       {breakdownStatuses.map((status) => (
         <AmountRow
           key={status}

@@ -73,7 +73,7 @@ export default function DealValueChart({ scope }: Props): ReactElement {
       {(series) => (
         <Card>
           <Row isSpread>
-            <AppText role="heading" variant="subheading">
+            <AppText role="heading" variant="subheading" isShrinkable>
               {t('dashboard.chart.title')}
             </AppText>
             <AppText variant="caption" color="muted">

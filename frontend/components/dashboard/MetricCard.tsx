@@ -48,7 +48,7 @@ export default function MetricCard({
     >
       <Column style={styles.reversed}>
         <Row gap="xs" isSpread>
-          <AppText variant="caption" color="muted">
+          <AppText variant="caption" color="muted" isShrinkable>
             {label}
           </AppText>
           {!isNarrow && <Icon name="chevron-forward" size={14} color="muted" />}
@@ -57,7 +57,7 @@ export default function MetricCard({
           {value}
         </AppText>
       </Column>
-      <Row isSpread>
+      <Row isSpread isWrapping>
         <IconCircle icon={icon} tone={tone} />
         {magnitude > 0 && (
           <Row gap="xs">

@@ -22,7 +22,7 @@ export default function PipelineCard({ traderId }: Props): ReactElement {
       {(stages) => (
         <Card>
           <Row isSpread>
-            <AppText role="heading" variant="subheading">
+            <AppText role="heading" variant="subheading" isShrinkable>
               {t('dashboard.pipeline.title')}
             </AppText>
             <AppText variant="caption" color="muted">

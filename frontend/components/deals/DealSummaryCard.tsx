@@ -2,23 +2,26 @@ import type { ReactElement, ReactNode } from 'react';
 import AppText from '../ui/AppText';
 import Card from '../ui/Card';
 import Column from '../ui/Column';
+import type { ForegroundColor } from '../ui/foregroundColor';
+import HeadlineAmount from '../ui/HeadlineAmount';
 import Row from '../ui/Row';
-import HeadlineAmount from './HeadlineAmount';
 
 type Props = {
   title: string;
   badge: ReactNode;
   amount: string;
   caption: string;
+  captionColor?: ForegroundColor;
   children?: ReactNode;
 };
 
-/** The first card of a contract, shipment or invoice. */
+/** The first card of a quotation, contract, shipment or invoice. */
 export default function DealSummaryCard({
   title,
   badge,
   amount,
   caption,
+  captionColor = 'muted',
   children,
 }: Props): ReactElement {
   return (
@@ -31,7 +34,7 @@ export default function DealSummaryCard({
       </Row>
       <Column>
         <HeadlineAmount text={amount} />
-        <AppText variant="caption" color="muted" isNumeric>
+        <AppText variant="caption" color={captionColor} isNumeric>
           {caption}
         </AppText>
       </Column>

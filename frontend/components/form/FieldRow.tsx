@@ -2,7 +2,7 @@ import { Children, isValidElement, type ReactElement, type ReactNode } from 'rea
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 
-const MIN_FIELD_WIDTH = 145;
+const MIN_FIELD_WIDTH = 140;
 
 type Props = { children: ReactNode };
 

@@ -42,6 +42,7 @@ export default function ScreenFrame({
         <KeyboardAwareScrollView
           bottomOffset={footerHeight + SPACING.xxl}
           keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="interactive"
           style={styles.body}
         >
           <View

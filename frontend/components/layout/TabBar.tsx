@@ -41,7 +41,7 @@ export default function TabBar({ state, navigation, insets, tabs }: Props): Reac
               >
                 {label}
               </AppText>
-              <View>
+              <View style={styles.icon}>
                 <Icon name={isSelected ? icon : `${icon}-outline`} size={24} color={color} />
                 {badge && (
                   <View style={styles.badge}>
@@ -82,10 +82,12 @@ const createStyles = (theme: Theme) =>
       gap: 2,
       paddingVertical: SPACING.sm,
     },
+    // Yoga limits the badge to the width of this view.
+    icon: { paddingHorizontal: SPACING.md },
     badge: {
       position: 'absolute',
       top: -SPACING.xs,
-      right: -SPACING.md,
+      right: 0,
       minWidth: 18,
       paddingHorizontal: SPACING.xs,
       paddingVertical: 1,

@@ -6,8 +6,7 @@ import type { LeadScope } from '../../hooks/useLeads';
 import { useMemberFilterOptions } from '../crm/useMemberFilterOptions';
 import SelectInput from '../form/SelectInput';
 import { useGradeOptions } from '../grades/useGradeOptions';
-import Button from '../ui/Button';
-import Sheet from '../ui/Sheet';
+import FilterSheet from '../ui/FilterSheet';
 
 type Props = { scope: LeadScope; onChange(scope: LeadScope): void; onClose(): void };
 
@@ -21,7 +20,12 @@ export default function LeadFilterSheet({ scope, onChange, onClose }: Props): Re
   ];
 
   return (
-    <Sheet title={t('crm.leads.filters.title')} onClose={onClose}>
+    <FilterSheet
+      closeLabel={t('crm.leads.filters.apply')}
+      hasActiveFilters={Boolean(scope.ownerId || scope.grade)}
+      onClear={() => onChange({})}
+      onClose={onClose}
+    >
       {isManager(member) && (
         <SelectInput
           label={t('crm.fields.owner')}
@@ -38,14 +42,6 @@ export default function LeadFilterSheet({ scope, onChange, onClose }: Props): Re
         value={scope.grade ?? ''}
         onChange={(grade) => onChange({ ...scope, grade: grade || undefined })}
       />
-      <Button label={t('crm.leads.filters.apply')} onPress={onClose} />
-      <Button
-        label={t('common.noMatch.clear')}
-        variant="text"
-        isCompact
-        isDisabled={!scope.ownerId && !scope.grade}
-        onPress={() => onChange({})}
-      />
-    </Sheet>
+    </FilterSheet>
   );
 }

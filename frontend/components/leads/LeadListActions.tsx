@@ -8,6 +8,7 @@ import type { LeadSelection } from '../../hooks/useLeadSelection';
 import { useSheetState } from '../../hooks/useSheetState';
 import ExportRecordsSheet from '../imports/ExportRecordsSheet';
 import ActionSheet, { type SheetAction } from '../ui/ActionSheet';
+import FilterButton from '../ui/FilterButton';
 import IconButton from '../ui/IconButton';
 import LeadFilterSheet from './LeadFilterSheet';
 
@@ -57,12 +58,7 @@ export default function LeadListActions({ scope, onScopeChange, selection }: Pro
         label={t('crm.leads.transfer.title')}
         onPress={transferSheet.open}
       />
-      <IconButton
-        icon="options-outline"
-        label={t(hasFilters ? 'crm.leads.filters.activeTitle' : 'crm.leads.filters.title')}
-        hasIndicator={hasFilters}
-        onPress={filterSheet.open}
-      />
+      <FilterButton hasActiveFilters={hasFilters} onPress={filterSheet.open} />
       {transferSheet.isOpen && (
         <ActionSheet
           title={t('crm.leads.transfer.title')}

@@ -9,15 +9,14 @@ import { useOfferLink, useOfferWrites } from '../../hooks/useOffers';
 import { useSheetState } from '../../hooks/useSheetState';
 import { requestConfirmation } from '../../services/confirmation';
 import { buildOfferMessage } from '../../services/offerMessage';
-import { goBack } from '../../utils/navigation';
 import EmailComposerSheet from '../email/EmailComposerSheet';
-import OverflowMenu from '../layout/OverflowMenu';
 import StackScreen from '../layout/StackScreen';
 import RelatedWrites from '../offline/RelatedWrites';
 import PublicLinkSheet from '../sharing/PublicLinkSheet';
 import Button from '../ui/Button';
 import Row from '../ui/Row';
 import InterestedLeads from './InterestedLeads';
+import OfferMenu from './OfferMenu';
 import OfferSummary from './OfferSummary';
 import VisibilitySwitch from './VisibilitySwitch';
 
@@ -36,7 +35,7 @@ function openQuotationForm(
 export default function OfferDetail({ offer }: Props): ReactElement {
   const { t } = useTranslation();
   const submitWrite = useSubmitWrite();
-  const { buildUpdateWrite, buildDeleteWrite } = useOfferWrites();
+  const { buildUpdateWrite } = useOfferWrites();
   const link = useOfferLink(offer);
   const message = buildOfferMessage(offer, offer.isPublic ? link.data?.url : undefined);
   const related = { collection: 'offers', id: offer.id } as const;
@@ -62,38 +61,10 @@ export default function OfferDetail({ offer }: Props): ReactElement {
     shareSheet.open();
   });
 
-  const deleteAction = useAction(async () => {
-    await requestConfirmation({
-      title: t('portal.offer.delete.title', { title: offer.title }),
-      message: t('portal.offer.delete.message'),
-      confirmLabel: t('portal.offer.delete.action'),
-      isDestructive: true,
-    });
-    await submitWrite(buildDeleteWrite(offer), t('portal.offer.delete.done'));
-    goBack();
-  });
-
   return (
     <StackScreen
       title={t('portal.offer.title')}
-      headerActions={
-        <OverflowMenu
-          title={offer.title}
-          actions={[
-            {
-              label: t('portal.offer.edit'),
-              icon: 'create-outline',
-              onPress: () => router.push(`/offers/${offer.id}/edit`),
-            },
-            {
-              label: t('portal.offer.delete.action'),
-              icon: 'trash-outline',
-              isDestructive: true,
-              onPress: deleteAction.run,
-            },
-          ]}
-        />
-      }
+      headerActions={<OfferMenu offer={offer} />}
       footer={
         <Row>
           <Button

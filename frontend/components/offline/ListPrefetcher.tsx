@@ -6,6 +6,7 @@ import { useToday } from '../../hooks/useClock';
 import { buildCustomersQuery } from '../../hooks/useCustomers';
 import { useGrades } from '../../hooks/useGrades';
 import { buildLeadsQuery } from '../../hooks/useLeads';
+import { useLogoDataUri } from '../../hooks/useLogo';
 import { buildOffersQuery } from '../../hooks/useOffers';
 import { usePriceQuotes } from '../../hooks/usePrices';
 import { buildReceivablesQuery } from '../../hooks/useReceivables';
@@ -27,10 +28,11 @@ function MainListListeners(): null {
   useTaskList('open', useSession().member.id);
   usePriceQuotes();
   useGrades();
+  useLogoDataUri();
   return null;
 }
 
-/** Keeps the first page of each main list in the cache, whether or not the list has been opened. */
+/** Caches the first page of each main list and the logo for PDFs, without their being opened. */
 export default function ListPrefetcher(): ReactNode {
   const [isStarted, setIsStarted] = useState(false);
   useEffect(() => {

@@ -27,13 +27,15 @@ export default function QueuedWriteCard({ write, canDiscardWaiting }: Props): Re
     <Card>
       <Row gap="md">
         <IconCircle icon={rejection ? 'alert-circle-outline' : 'time-outline'} tone={tone} />
-        <Column isFlexible>
+        <Column gap="xs" isFlexible>
           <AppText variant="bodyStrong">{write.label}</AppText>
-          <AppText variant="caption" color="muted">
-            {formatDateTime(write.queuedAt)}
-          </AppText>
+          <Row isSpread isWrapping>
+            <AppText variant="caption" color="muted">
+              {formatDateTime(write.queuedAt)}
+            </AppText>
+            <Badge label={t(rejection ? 'offline.rejected' : 'offline.waiting')} tone={tone} />
+          </Row>
         </Column>
-        <Badge label={t(rejection ? 'offline.rejected' : 'offline.waiting')} tone={tone} />
       </Row>
       {rejection && (
         <AppText variant="caption" color="danger">
@@ -62,7 +64,7 @@ export default function QueuedWriteCard({ write, canDiscardWaiting }: Props): Re
           )}
           <Button
             label={t('offline.discard')}
-            variant="text"
+            variant="dangerText"
             isCompact
             isFlexible
             onPress={discardWrite}

@@ -36,7 +36,9 @@ export default function FeaturedPriceCard({ quote }: Props): ReactElement {
       <Row isSpread isWrapping gap="xs">
         <Row gap="md">
           <IconCircle text={METAL_SYMBOLS[metal]} tone={tone} />
-          <AppText variant="subheading">{t(`common.metal.${metal}`)}</AppText>
+          <AppText variant="subheading" isShrinkable>
+            {t(`common.metal.${metal}`)}
+          </AppText>
         </Row>
         <Column align="end">
           <AppText variant="title" color={isOld ? 'muted' : 'text'} isNumeric>

@@ -31,7 +31,7 @@ export default function RemoveButton({
     <Button
       label={label}
       icon="trash-outline"
-      variant="text"
+      variant="dangerText"
       isCompact
       isLoading={isRunning}
       onPress={run}

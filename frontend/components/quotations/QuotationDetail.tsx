@@ -1,29 +1,24 @@
-import { formatDate } from '@tonnebook/shared/format';
 import { getBuyerLink, isIssued } from '@tonnebook/shared/quotations';
 import type { Quotation, QuotationStatus } from '@tonnebook/shared/records/quotation';
 import { formatCountry } from '@tonnebook/shared/reference/countries';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRecord } from '../../hooks/data/useRecord';
 import { useQuotationActions } from '../../hooks/useQuotationActions';
-import { formatPaymentTerms } from '../../services/paymentTerms';
 import { openRecord } from '../../utils/navigation';
 import OverflowMenu from '../layout/OverflowMenu';
 import StackScreen from '../layout/StackScreen';
 import RelatedWrites from '../offline/RelatedWrites';
 import LineList from '../trade/LineList';
 import type { SheetAction } from '../ui/ActionSheet';
-import AppText from '../ui/AppText';
 import Avatar from '../ui/Avatar';
 import Button, { type LabelledAction } from '../ui/Button';
-import Card from '../ui/Card';
-import DetailRow from '../ui/DetailRow';
 import IconButton from '../ui/IconButton';
 import ListRow from '../ui/ListRow';
 import RowGroup from '../ui/RowGroup';
 import SectionTitle from '../ui/SectionTitle';
 import QuotationSummary from './QuotationSummary';
+import QuotationTermsSection from './QuotationTermsSection';
 import { useQuotationValidity } from './useQuotationValidity';
 
 type Props = { quotation: Quotation };
@@ -33,7 +28,6 @@ export default function QuotationDetail({ quotation }: Props): ReactElement {
   const { id, number, contractId, buyerName, buyerContact } = quotation;
   const { status } = useQuotationValidity(quotation);
   const { markSent, accept, deleteDraft } = useQuotationActions(quotation);
-  const trader = useRecord('members', quotation.traderId).data;
   const isDraft = status === 'Draft';
   const openPdf = (): void => router.push(`/quotations/${id}/pdf`);
   const openDuplicateForm = (): void => router.push(`/quotations/new?duplicateId=${id}`);
@@ -98,24 +92,7 @@ export default function QuotationDetail({ quotation }: Props): ReactElement {
       <QuotationSummary quotation={quotation} />
       <SectionTitle title={t('quotations.lines')} />
       <LineList lines={quotation.lines} currency={quotation.currency} />
-      <SectionTitle title={t('quotations.terms')} />
-      <RowGroup>
-        <DetailRow label={t('common.date')} value={formatDate(quotation.issueDate)} />
-        <DetailRow
-          label={t('quotations.fields.validUntil')}
-          value={formatDate(quotation.validUntil)}
-        />
-        <DetailRow label={t('quotations.fields.payment')} value={formatPaymentTerms(quotation)} />
-        {trader && <DetailRow label={t('quotations.fields.trader')} value={trader.name} />}
-      </RowGroup>
-      {quotation.notes !== '' && (
-        <Card>
-          <AppText variant="label" color="muted">
-            {t('quotations.fields.notes')}
-          </AppText>
-          <AppText selectable>{quotation.notes}</AppText>
-        </Card>
-      )}
+      <QuotationTermsSection quotation={quotation} />
       <SectionTitle title={t('quotations.fields.buyer')} />
       <RowGroup>
         <ListRow

@@ -4,10 +4,7 @@ import type { Quotation, QuotationStatus } from '@tonnebook/shared/records/quota
 import { formatDeliveryTerms } from '@tonnebook/shared/reference/incoterms';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import AppText from '../ui/AppText';
-import Card from '../ui/Card';
-import Column from '../ui/Column';
-import Row from '../ui/Row';
+import DealSummaryCard from '../deals/DealSummaryCard';
 import StatusBadge from '../ui/StatusBadge';
 import StepDots from '../ui/StepDots';
 import { useQuotationValidity } from './useQuotationValidity';
@@ -25,19 +22,13 @@ export default function QuotationSummary({ quotation }: Props): ReactElement {
     validityText,
   ];
   return (
-    <Card>
-      <Row>
-        <Column isFlexible>
-          <AppText variant="bodyStrong">{quotation.buyerName}</AppText>
-        </Column>
-        <StatusBadge status={status} />
-      </Row>
-      <AppText variant="display" isNumeric>
-        {formatMoney(quotation.total, quotation.currency)}
-      </AppText>
-      <AppText variant="caption" color={isExpiringSoon ? 'warning' : 'muted'}>
-        {details.filter(Boolean).join(' · ')}
-      </AppText>
+    <DealSummaryCard
+      title={quotation.buyerName}
+      badge={<StatusBadge status={status} />}
+      amount={formatMoney(quotation.total, quotation.currency)}
+      caption={details.filter(Boolean).join(' · ')}
+      captionColor={isExpiringSoon ? 'warning' : 'muted'}
+    >
       {status !== 'Expired' && (
         <StepDots
           labels={[
@@ -47,6 +38,6 @@ export default function QuotationSummary({ quotation }: Props): ReactElement {
           currentIndex={quotation.contractId ? STEP_STATUSES.length : STEP_STATUSES.indexOf(status)}
         />
       )}
-    </Card>
+    </DealSummaryCard>
   );
 }

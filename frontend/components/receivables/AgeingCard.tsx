@@ -4,10 +4,10 @@ import { formatAmount } from '@tonnebook/shared/format';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Tone } from '../../constants/theme';
-import HeadlineAmount from '../deals/HeadlineAmount';
 import AppText from '../ui/AppText';
 import Card from '../ui/Card';
 import Column from '../ui/Column';
+import HeadlineAmount from '../ui/HeadlineAmount';
 import SegmentedBar from '../ui/SegmentedBar';
 import StatRow from '../ui/StatRow';
 

@@ -1,12 +1,14 @@
+import { LEDGER_PERIODS, type LedgerPeriod } from '@tonnebook/shared/deals/ledger';
 import type { Customer } from '@tonnebook/shared/records/crm';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCustomerLedgers } from '../../hooks/useReceivables';
 import QueryView from '../data/QueryView';
 import StackScreen from '../layout/StackScreen';
 import Button from '../ui/Button';
 import EmptyState from '../ui/EmptyState';
+import PillGroup from '../ui/PillGroup';
 import Skeleton from '../ui/Skeleton';
 import CurrencySwitch from './CurrencySwitch';
 import LedgerView from './LedgerView';
@@ -15,15 +17,41 @@ type Props = { customer: Customer };
 
 export default function CustomerLedger({ customer: { id, company } }: Props): ReactElement {
   const { t } = useTranslation();
-  const ledgers = useCustomerLedgers(id);
+  const [period, setPeriod] = useState<LedgerPeriod>('quarter');
+  const ledgers = useCustomerLedgers(id, period);
+  const periodOptions = LEDGER_PERIODS.map((value) => ({
+    value,
+    label: t(`billing.ledger.period.${value}`),
+  }));
+  const emptyState =
+    period === 'all' ? (
+      <EmptyState
+        icon="book-outline"
+        title={t('billing.ledger.emptyTitle')}
+        message={t('billing.ledger.emptyMessage')}
+        action={{
+          label: t('contracts.list.emptyAction'),
+          onPress: () => router.push(`/contracts/new?customerId=${id}`),
+        }}
+      />
+    ) : (
+      <EmptyState
+        icon="book-outline"
+        title={t('billing.ledger.emptyPeriodTitle')}
+        message={t('billing.ledger.nothingOwed')}
+        action={{ label: t('billing.ledger.showAll'), onPress: () => setPeriod('all') }}
+      />
+    );
+
   return (
     <StackScreen
       title={t('billing.ledger.title')}
+      toolbar={<PillGroup options={periodOptions} value={period} onChange={setPeriod} />}
       footer={
         Boolean(ledgers.data?.length) && (
           <Button
             label={t('billing.pdf.statementAction')}
-            onPress={() => router.push(`/customers/${id}/statement`)}
+            onPress={() => router.push(`/customers/${id}/statement?period=${period}`)}
           />
         )
       }
@@ -31,15 +59,7 @@ export default function CustomerLedger({ customer: { id, company } }: Props): Re
       <QueryView query={ledgers} skeleton={<Skeleton shape="detail" />}>
         {(items) =>
           items.length === 0 ? (
-            <EmptyState
-              icon="book-outline"
-              title={t('billing.ledger.emptyTitle')}
-              message={t('billing.ledger.emptyMessage')}
-              action={{
-                label: t('contracts.list.emptyAction'),
-                onPress: () => router.push(`/contracts/new?customerId=${id}`),
-              }}
-            />
+            emptyState
           ) : (
             <CurrencySwitch items={items}>
               {(ledger) => <LedgerView key={ledger.currency} ledger={ledger} company={company} />}

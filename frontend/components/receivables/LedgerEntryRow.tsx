@@ -1,7 +1,6 @@
 import type { LedgerEntry } from '@tonnebook/shared/deals/ledger';
-import { formatAmount, formatDate } from '@tonnebook/shared/format';
+import { formatDate, formatSignedAmount } from '@tonnebook/shared/format';
 import { isManager } from '@tonnebook/shared/permissions';
-import type { Decimal } from '@tonnebook/shared/values';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Tone } from '../../constants/theme';
@@ -22,10 +21,6 @@ const ENTRY_ICONS: Record<LedgerEntry['kind'], { icon: IconName; tone: Tone }> =
   Claim: { icon: 'remove-circle-outline', tone: 'violet' },
   UnusedAdvance: { icon: 'arrow-undo-outline', tone: 'violet' },
 };
-
-function formatSignedAmount(amount: Decimal): string {
-  return formatAmount(amount).replace('-', '−');
-}
 
 type Props = { entry: LedgerEntry };
 

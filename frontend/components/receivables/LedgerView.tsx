@@ -1,13 +1,20 @@
 import { isPositiveDecimal } from '@tonnebook/shared/deals/amounts';
 import { getNetBalance, type CurrencyLedger } from '@tonnebook/shared/deals/ledger';
-import { formatAmount, formatMoney } from '@tonnebook/shared/format';
+import {
+  formatAmount,
+  formatDate,
+  formatMoney,
+  formatSignedAmount,
+} from '@tonnebook/shared/format';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import HeadlineAmount from '../deals/HeadlineAmount';
 import AppText from '../ui/AppText';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
 import Column from '../ui/Column';
+import HeadlineAmount from '../ui/HeadlineAmount';
+import IconCircle from '../ui/IconCircle';
+import ListRow from '../ui/ListRow';
 import RowGroup from '../ui/RowGroup';
 import SectionTitle from '../ui/SectionTitle';
 import StatRow from '../ui/StatRow';
@@ -22,7 +29,8 @@ type Props = { ledger: CurrencyLedger; company: string };
 export default function LedgerView({ ledger, company }: Props): ReactElement {
   const { t } = useTranslation();
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
-  const { currency, entries } = ledger;
+  const { currency, entries, fromDate, openingBalance } = ledger;
+  const hasMore = entries.length > visibleCount;
   const { amount, isInCredit } = getNetBalance(ledger);
   const shownFields = BALANCE_FIELDS.filter(
     (field) => field !== 'credit' || isPositiveDecimal(ledger.credit),
@@ -51,8 +59,16 @@ export default function LedgerView({ ledger, company }: Props): ReactElement {
           .map((entry) => (
             <LedgerEntryRow key={`${entry.kind}:${entry.recordId}`} entry={entry} />
           ))}
+        {fromDate && !hasMore && (
+          <ListRow
+            leading={<IconCircle icon="time-outline" tone="neutral" size={32} />}
+            title={t('billing.ledger.openingBalance')}
+            subtitle={formatDate(fromDate)}
+            value={formatSignedAmount(openingBalance)}
+          />
+        )}
       </RowGroup>
-      {entries.length > visibleCount && (
+      {hasMore && (
         <Button
           label={t('common.showMore')}
           variant="text"

@@ -2,7 +2,6 @@ import { buildDocumentsQuery } from '@tonnebook/shared/documentSearch';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCommandQuery } from '../../hooks/data/useCommandQuery';
-import { useExecuteCommand } from '../../hooks/data/useExecuteCommand';
 import { useRecords } from '../../hooks/data/useRecords';
 import { useToday } from '../../hooks/useClock';
 import { useListFilters } from '../../hooks/useListFilters';
@@ -11,23 +10,20 @@ import {
   RECEIVABLE_FILTERS,
   type ReceivableFilter,
 } from '../../hooks/useReceivables';
-import { useSheetState } from '../../hooks/useSheetState';
 import QueryView from '../data/QueryView';
 import RecordList from '../data/RecordList';
 import DealsScreen from '../deals/DealsScreen';
 import FilterToolbar from '../deals/FilterToolbar';
-import FileActionsSheet from '../files/FileActionsSheet';
 import EmptyState from '../ui/EmptyState';
 import IconButton from '../ui/IconButton';
 import AgeingCard from './AgeingCard';
 import CurrencySwitch from './CurrencySwitch';
 import ReceivableRow from './ReceivableRow';
+import ReceivablesExportButton from './ReceivablesExportButton';
 
 export default function ReceivablesSegment(): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const executeCommand = useExecuteCommand();
-  const exportSheet = useSheetState();
   const [isToolbarVisible, setIsToolbarVisible] = useState(false);
   const filters = useListFilters<ReceivableFilter>();
   const { searchToken, status } = filters;
@@ -64,11 +60,7 @@ export default function ReceivablesSegment(): ReactElement {
             label={t(isToolbarVisible ? 'billing.list.hideFilters' : 'billing.list.showFilters')}
             onPress={toggleToolbar}
           />
-          <IconButton
-            icon="download-outline"
-            label={t('billing.list.export')}
-            onPress={exportSheet.open}
-          />
+          <ReceivablesExportButton />
         </>
       }
       toolbar={
@@ -110,15 +102,6 @@ export default function ReceivablesSegment(): ReactElement {
           />
         }
       />
-      {exportSheet.isOpen && (
-        <FileActionsSheet
-          title={t('billing.list.export')}
-          description={t('billing.list.exportDescription')}
-          formats={['xlsx']}
-          createFile={() => executeCommand('exportReceivables', {})}
-          onClose={exportSheet.close}
-        />
-      )}
     </DealsScreen>
   );
 }

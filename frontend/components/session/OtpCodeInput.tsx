@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { OtpInput } from 'react-native-otp-entry';
 import { RADII, SPACING, TEXT_VARIANTS, type Theme } from '../../constants/theme';
 import { useStyles, useTheme } from '../../contexts/ThemeContext';
@@ -20,6 +20,7 @@ export default function OtpCodeInput({ onFilled }: Props): ReactElement {
       textInputProps={{
         accessibilityLabel: t('session.otp.codeLabel'),
         keyboardAppearance: theme.scheme,
+        style: styles.input,
       }}
       textProps={{ maxFontSizeMultiplier: 1.3 }}
       theme={{
@@ -34,6 +35,8 @@ export default function OtpCodeInput({ onFilled }: Props): ReactElement {
 const createStyles = (theme: Theme) =>
   StyleSheet.create({
     container: { gap: SPACING.sm },
+    // The library's input has zero opacity on Android, and TalkBack skips such a view.
+    input: Platform.OS === 'android' ? { opacity: 0.02 } : {},
     cell: {
       flex: 1,
       height: 56,

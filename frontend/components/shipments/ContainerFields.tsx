@@ -4,6 +4,8 @@ import type { Contract } from '@tonnebook/shared/records/contract';
 import type { ReactElement } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../constants/theme';
 import DecimalField from '../form/DecimalField';
 import FieldRow from '../form/FieldRow';
 import SelectField from '../form/SelectField';
@@ -44,7 +46,7 @@ export default function ContainerFields({
     description: formatMoney(unitPrice, contract.currency),
   }));
   return (
-    <Card>
+    <Card style={styles.card}>
       <Row gap="md">
         <IconCircle icon="cube-outline" tone="info" size={36} />
         <Column isFlexible>
@@ -95,3 +97,5 @@ export default function ContainerFields({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { gap: SPACING.md } });

@@ -10,10 +10,10 @@ import StackScreen from '../layout/StackScreen';
 import UnlistedWrites from '../offline/UnlistedWrites';
 import Button from '../ui/Button';
 import EmptyState from '../ui/EmptyState';
+import LabelledSection from '../ui/LabelledSection';
 import RowGroup from '../ui/RowGroup';
 import InvitationRow from './InvitationRow';
 import InvitationSheet from './InvitationSheet';
-import LabelledSection from './LabelledSection';
 import MemberRow from './MemberRow';
 
 export default function TeamOverview(): ReactElement {

@@ -90,7 +90,7 @@ export default function ExpandedLine({ grades, onRemove, ...lineProps }: Props):
 
 const createStyles = (theme: Theme) =>
   StyleSheet.create({
-    card: { borderColor: theme.tones.primary.text },
+    card: { gap: SPACING.md, borderColor: theme.tones.primary.text },
     gradeButton: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
     gradeText: { flexShrink: 1 },
   });

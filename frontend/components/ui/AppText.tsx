@@ -10,6 +10,8 @@ type Props = TextProps & {
   align?: 'left' | 'center' | 'right';
   /** Uses tabular figures, so that amounts line up. */
   isNumeric?: boolean;
+  /** Wraps inside a `Row`. Unlike CSS, Yoga does not shrink text by default. */
+  isShrinkable?: boolean;
 };
 
 export default function AppText({
@@ -17,6 +19,7 @@ export default function AppText({
   color = 'text',
   align = 'left',
   isNumeric,
+  isShrinkable,
   style,
   ...textProps
 }: Props): ReactElement {
@@ -29,6 +32,7 @@ export default function AppText({
         styles[align],
         { color: getForegroundColor(theme, color) },
         isNumeric && styles.numeric,
+        isShrinkable && styles.shrinkable,
         style,
       ]}
     />
@@ -40,4 +44,5 @@ const styles = StyleSheet.create({
   center: { textAlign: 'center' },
   right: { textAlign: 'right' },
   numeric: { fontVariant: ['tabular-nums'] },
+  shrinkable: { flexShrink: 1 },
 });

@@ -7,13 +7,14 @@ import { getForegroundColor, type ForegroundColor } from './foregroundColor';
 import Icon, { type IconName } from './Icon';
 import Touchable from './Touchable';
 
-type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'text';
+type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'text' | 'dangerText';
 
 const LABEL_COLORS: Record<ButtonVariant, ForegroundColor> = {
   primary: 'onPrimary',
   secondary: 'primary',
   danger: 'onPrimary',
   text: 'primary',
+  dangerText: 'danger',
 };
 
 export interface LabelledAction {
@@ -94,4 +95,5 @@ const createStyles = (theme: Theme) =>
     secondary: { backgroundColor: theme.tones.primary.surface },
     danger: { backgroundColor: theme.tones.danger.text },
     text: { paddingHorizontal: SPACING.sm },
+    dangerText: { paddingHorizontal: SPACING.sm },
   });

@@ -4,7 +4,7 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { useState, type CSSProperties, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
+import { Keyboard, Platform, View } from 'react-native';
 import { useTheme } from '../../contexts/ThemeContext';
 import Button from './Button';
 import Column from './Column';
@@ -60,6 +60,8 @@ export default function DateInput({
 
   function openPicker(): void {
     if (Platform.OS === 'ios') return setSheetDate(parseValue(value, mode));
+    // Android reopens the keyboard after a dialog if an input still has the focus.
+    Keyboard.dismiss();
     DateTimePickerAndroid.open({
       mode,
       value: parseValue(value, mode),
@@ -92,7 +94,7 @@ export default function DateInput({
     <>
       <SelectBox {...boxProps} onPress={openPicker} />
       {sheetDate && (
-        <Sheet title={frameProps.label} onClose={() => setSheetDate(undefined)}>
+        <Sheet title={frameProps.label} onClose={() => setSheetDate(undefined)} hasOwnGestures>
           <Column align="center">
             <DateTimePicker
               mode={mode}

@@ -9,7 +9,7 @@ type Props = { label: string; value: string };
 export default function DetailRow({ label, value }: Props): ReactElement {
   return (
     <Row gap="lg" style={styles.row}>
-      <AppText color="muted" style={styles.label}>
+      <AppText color="muted" isShrinkable style={styles.label}>
         {label}
       </AppText>
       <AppText variant="bodyStrong" align="right" isNumeric selectable style={styles.value}>

@@ -43,5 +43,5 @@ const createStyles = (theme: Theme) =>
       backgroundColor: theme.border,
     },
     row: { padding: SPACING.xs, paddingLeft: SPACING.lg },
-    title: { flex: 1 },
+    title: { flex: 1, paddingVertical: SPACING.sm },
   });

@@ -3,7 +3,11 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../contexts/SessionContext';
 import { showToast } from '../../services/toast';
-import { submitWrite, type WriteOutcome } from '../../services/writeQueue/submitWrite';
+import {
+  submitWrite,
+  type DraftTransfer,
+  type WriteOutcome,
+} from '../../services/writeQueue/submitWrite';
 import type { WriteRequest } from '../../services/writeQueue/writeRequests';
 
 const CONFIRMATION_TIMEOUT_MS = 15_000;
@@ -15,17 +19,17 @@ const CONFIRMATION_TIMEOUT_MS = 15_000;
 export function useSubmitWrite(): (
   request: WriteRequest,
   successMessage?: string,
-  onStored?: () => void,
+  draftTransfer?: DraftTransfer,
 ) => Promise<WriteOutcome> {
   const { t } = useTranslation();
   const { writeQueue, connectionStore } = useSession().workspace;
   return useCallback(
-    async (request, successMessage, onStored) => {
+    async (request, successMessage, draftTransfer) => {
       const timeoutMs = connectionStore.getState().isOnline ? CONFIRMATION_TIMEOUT_MS : 0;
       const outcome = await submitWrite(writeQueue, request, {
         newOperationId: randomUUID(),
         timeoutMs,
-        onStored,
+        draftTransfer,
       });
       if (successMessage) showToast(outcome.isQueued ? t('offline.savedOnDevice') : successMessage);
       return outcome;

@@ -12,6 +12,7 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, Platform } from 'react-native';
 import type * as z from 'zod';
 import { getErrorMessage } from '../../services/errorMessages';
 import { useAction } from '../useAction';
@@ -66,6 +67,12 @@ export function useAppForm<Values extends FieldValues>({
       },
     });
   }, [subscribe, errorMessage, fieldErrorsMessage]);
+
+  useEffect(() => {
+    // VoiceOver has no live regions.
+    if (errorMessage && Platform.OS === 'ios')
+      AccessibilityInfo.announceForAccessibility(errorMessage);
+  }, [errorMessage]);
 
   function showError(error: unknown): void {
     const fieldName = error instanceof AppError ? errorFields?.[error.code] : undefined;

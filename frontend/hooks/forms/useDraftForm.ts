@@ -62,7 +62,8 @@ export function useDraftForm<Values extends FieldValues>({
   async function clearDraft(): Promise<void> {
     setRestoredDraft(undefined);
     setNewRecordId(randomUUID());
-    await drafts.removeDraft(draftKey);
+    // The user may have reopened the form and started another draft during the submission.
+    if (drafts.getDraft(draftKey)?.newRecordId === newRecordId) await drafts.removeDraft(draftKey);
   }
 
   const form: AppForm<Values> = useAppForm({

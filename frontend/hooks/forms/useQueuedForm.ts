@@ -1,4 +1,5 @@
-import { useLocalSearchParams, usePathname } from 'expo-router';
+import { useLocalSearchParams, useNavigation, usePathname } from 'expo-router';
+import { useEffect, useRef } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useSession } from '../../contexts/SessionContext';
 import type { WriteOutcome } from '../../services/writeQueue/submitWrite';
@@ -28,25 +29,38 @@ export function useQueuedForm<Values extends FieldValues>({
   const submitWrite = useSubmitWrite();
   const pathname = usePathname();
   const params = useLocalSearchParams();
+  const navigation = useNavigation();
   const { draftKey } = options;
+  // On a slow network the user can leave before the server answers.
+  const mountStateRef = useRef<'mounted' | 'formClosed' | 'screenClosed'>('mounted');
+
+  useEffect(() => {
+    mountStateRef.current = 'mounted';
+    return () => {
+      mountStateRef.current = navigation.isFocused() ? 'formClosed' : 'screenClosed';
+    };
+  }, [navigation]);
 
   return useDraftForm({
     ...options,
     async onSubmit(submission) {
       const { draft } = submission;
       const request = await buildWrite(submission);
-      try {
-        // Once queued, the input must not also come back as a draft after a restart.
-        const outcome = await submitWrite(
-          { ...request, form: { draftKey, draft, pathname, params } },
-          successMessage,
-          () => drafts.removeDraft(draftKey),
-        );
+      const outcome = await submitWrite(
+        { ...request, form: { draftKey, draft, pathname, params } },
+        successMessage,
+        {
+          removeDraft: () => drafts.removeDraft(draftKey),
+          async restoreDraft() {
+            if (mountStateRef.current !== 'mounted') return false;
+            await drafts.saveDraft(draftKey, draft);
+            return true;
+          },
+        },
+      );
+      // `onSaved` navigates, and would close whichever screen the user has opened since.
+      if (mountStateRef.current !== 'screenClosed')
         onSaved({ ...outcome, recordId: request.recordId });
-      } catch (error) {
-        await drafts.saveDraft(draftKey, draft);
-        throw error;
-      }
     },
   });
 }

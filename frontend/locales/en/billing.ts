@@ -126,6 +126,10 @@ export const billing = {
     inCredit: 'Held as credit for {{company}}',
     entries: 'Entries in {{currency}}',
     runningBalance: 'Bal. {{amount}}',
+    openingBalance: 'Opening balance',
+    period: { quarter: '3 months', year: '12 months', all: 'All time' },
+    emptyPeriodTitle: 'No entries in this period',
+    showAll: 'Show all time',
     emptyTitle: 'No entries yet',
     emptyMessage: 'This customer’s invoices, payments and credit notes will appear here.',
     kind: {

@@ -55,8 +55,6 @@ export const dashboard = {
   attention: {
     title: 'Needs you today',
     allClear: { title: 'You’re all caught up', subtitle: 'Nothing is overdue or about to expire.' },
-    taskOverdue: 'Overdue since {{time}}',
-    taskDue: 'Due {{time}}',
     tasks: {
       title_one: '{{count}} task due',
       title_other: '{{count}} tasks due',

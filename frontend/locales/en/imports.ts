@@ -171,6 +171,8 @@ export const importsErrors: Record<ImportsErrorCode, string> = {
   'import-workbook-too-large':
     'This workbook holds too much to import. Copy up to 10,000 rows into a new file.',
   'import-too-many-rows': 'This file has more than 10,000 rows. Split it into smaller files.',
+  'import-too-many-rates':
+    'This file has more than 60,000 rates. Keep only the dates and currencies that you need.',
   'import-too-many-columns': 'This file has more than 500 columns. Remove the ones you don’t need.',
   'import-no-rows': 'There are no rows to import here.',
   'import-not-utf8':

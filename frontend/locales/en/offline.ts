@@ -12,6 +12,11 @@ export const offline = {
   savedOnDevice: 'Saved on this phone. It will be sent when you’re online.',
   draftRestored: 'We kept what you typed last time.',
   discardDraft: 'Start over',
+  replaceDraft: {
+    title: 'Replace your draft?',
+    message: 'This form holds other text that you haven’t saved. Editing this change replaces it.',
+    confirm: 'Replace draft',
+  },
   waiting: 'Waiting',
   rejected: 'Not saved',
   explanation:

@@ -58,7 +58,7 @@ export const shipments = {
     heavyLoad: 'Net {{weight}} is over 29 t, which is unusually heavy. Check the weights.',
   },
   form: {
-    newTitle: 'Add shipment',
+    newTitle: 'New shipment',
     editTitle: 'Edit shipment',
     save: 'Save shipment',
     saved: 'Shipment saved',

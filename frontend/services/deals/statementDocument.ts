@@ -27,8 +27,13 @@ function buildEntryRow({
 }
 
 function buildLedgerTable(ledger: CurrencyLedger): PdfTable {
-  const { currency, entries, overdue } = ledger;
+  const { currency, entries, overdue, fromDate, openingBalance } = ledger;
   const { amount, isInCredit } = getNetBalance(ledger);
+  const rows = entries.map(buildEntryRow);
+  if (fromDate) {
+    const label = i18n.t('billing.ledger.openingBalance');
+    rows.unshift([formatDate(fromDate), label, '', '', formatAmount(openingBalance)]);
+  }
   return {
     type: 'table',
     title: i18n.t('billing.pdf.account', { currency }),
@@ -39,7 +44,7 @@ function buildLedgerTable(ledger: CurrencyLedger): PdfTable {
       { label: i18n.t('billing.pdf.creditColumn'), isNumeric: true },
       { label: i18n.t('billing.fields.balance'), isNumeric: true },
     ],
-    rows: entries.map(buildEntryRow),
+    rows,
     totals: [
       { label: i18n.t('billing.ledger.overdue'), value: formatMoney(overdue, currency) },
       {

@@ -39,15 +39,16 @@ function findUnusedName(directory: Directory, fileName: string): string {
 async function createPdf({ fileName, html }: PdfSource): Promise<EncodedFile> {
   try {
     // Android applies the system font scale unless textZoom is set, which would overflow the pages.
-    const { uri } = await printToFileAsync({
+    const { uri, base64 = '' } = await printToFileAsync({
       html,
       ...A4_SIZE_POINTS,
       margins: NO_MARGINS,
       textZoom: 100,
+      base64: true,
     });
+    // Expo Go on Android prints outside the project's directories, where `File` has no access.
     const printedFile = new File(uri);
-    const base64 = await printedFile.base64();
-    printedFile.delete();
+    if (printedFile.exists) printedFile.delete();
     return { fileName, mimeType: PDF_MIME_TYPE, base64 };
   } catch (error) {
     throw new AppError('pdf-creation-failed', `Printing ${fileName} failed: ${String(error)}`);

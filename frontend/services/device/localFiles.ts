@@ -40,5 +40,8 @@ export const deviceLocalFiles: LocalFileStore = {
     return directory.exists ? directory.list().map((entry) => URI_PREFIX + entry.name) : [];
   },
 
-  removeFile: (localUri) => getFile(localUri).delete(),
+  removeFile(localUri) {
+    const file = getFile(localUri);
+    if (file.exists) file.delete();
+  },
 };

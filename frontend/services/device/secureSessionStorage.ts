@@ -3,11 +3,18 @@
  * values above about 2 KB can fail on iOS, so a value is stored in chunks. A write fills the
  * unused one of two slots and then switches the header, so an interrupted write loses nothing.
  */
-import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
+import {
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+  deleteItemAsync,
+  getItemAsync,
+  setItemAsync,
+} from 'expo-secure-store';
 import type { ReactNativeAsyncStorage } from 'firebase/auth';
 
 // 500 code points take at most 2,000 bytes in UTF-8.
 const CHUNK_PATTERN = /[^]{1,500}/gu;
+// A token refresh can finish while the phone is locked, and a backup must not carry the session.
+const WRITE_OPTIONS = { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 interface ChunkHeader {
   slot: number;
@@ -47,10 +54,10 @@ export const secureSessionStorage: ReactNativeAsyncStorage = {
     const header = { slot: previousHeader?.slot === 0 ? 1 : 0, chunkCount: chunks.length };
     await Promise.all(
       listChunkKeys(key, header).map((chunkKey, index) =>
-        setItemAsync(chunkKey, chunks[index] ?? ''),
+        setItemAsync(chunkKey, chunks[index] ?? '', WRITE_OPTIONS),
       ),
     );
-    await setItemAsync(encodeKey(key), JSON.stringify(header));
+    await setItemAsync(encodeKey(key), JSON.stringify(header), WRITE_OPTIONS);
     await deleteChunks(key, previousHeader);
   },
 

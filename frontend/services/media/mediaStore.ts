@@ -2,7 +2,7 @@ import { MAX_SIGNED_URL_COUNT } from '@tonnebook/shared/commands/company';
 import { hasErrorCode } from '@tonnebook/shared/errors';
 import type { EncodedFile } from '@tonnebook/shared/files';
 import type { ImageKind } from '@tonnebook/shared/media';
-import type { CommandClient } from '../firebase/commands';
+import type { CommandClient, CommandOptions } from '../firebase/commands';
 
 const UPLOAD_TIMEOUT_MS = 120_000;
 
@@ -17,7 +17,7 @@ export type FileContent = Omit<EncodedFile, 'fileName'>;
 
 export interface MediaStore {
   /** Returns the URL to store in the record. Putting the same file again returns the same URL. */
-  put(file: MediaFile): Promise<string>;
+  put(file: MediaFile, options?: Pick<CommandOptions, 'expectedUserId'>): Promise<string>;
   /** Does nothing for a file that is not stored. */
   remove(url: string): Promise<void>;
   /** Throws `not-found` for a file that is not stored. */
@@ -46,8 +46,13 @@ export function createMediaStore(commands: CommandClient): MediaStore {
   }
 
   return {
-    put: async (file) =>
-      (await commands.executeCommand('putMedia', file, { timeoutMs: UPLOAD_TIMEOUT_MS })).url,
+    put: async (file, options) =>
+      (
+        await commands.executeCommand('putMedia', file, {
+          ...options,
+          timeoutMs: UPLOAD_TIMEOUT_MS,
+        })
+      ).url,
 
     async remove(url) {
       await commands.executeCommand('removeMedia', { url }).catch((error: unknown) => {

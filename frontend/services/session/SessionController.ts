@@ -3,6 +3,7 @@ import type { SessionProfile } from '@tonnebook/shared/commands/session';
 import { AppError } from '@tonnebook/shared/errors';
 import { createStore } from 'zustand/vanilla';
 import type { Services } from '../createServices';
+import { removeUnreferencedFiles } from '../media/localFiles';
 import { getKeyPrefix, removeCacheEntries, removeEntries } from '../storage';
 import { readStoredProfile, removeStoredProfile, storeProfile } from './storedProfile';
 import { openWorkspace, type Workspace } from './workspace';
@@ -18,7 +19,7 @@ export interface Session extends SessionProfile {
   workspace: Workspace;
 }
 
-export interface SessionState {
+interface SessionState {
   isRestored: boolean;
   session: Session | null;
   /** Why the last session ended, if the user did not end it. */
@@ -33,6 +34,8 @@ export class SessionController {
     endReason: null,
   }));
   private stopWorkspace?: () => void;
+  /** Increases when a session ends. A server response from an earlier generation is ignored. */
+  private generation = 0;
   private isRevalidating = false;
   /** An access change arrived while revalidation was running, suspended or failing. */
   private hasMissedAccessChange = false;
@@ -56,9 +59,12 @@ export class SessionController {
 
   /** Opens a session for the user who is signed in to Auth. Returns false if they have no company. */
   async openSession(): Promise<boolean> {
+    const { generation } = this;
     const profile = await this.services.commands.executeCommand('refreshSession', {});
+    if (profile) await this.services.auth.refreshToken();
+    if (generation !== this.generation)
+      throw new AppError('unauthenticated', 'The session ended during refreshSession');
     if (!profile) return false;
-    await this.services.auth.refreshToken();
     this.closeWorkspace();
     await removeCacheEntries(this.services.storage);
     await storeProfile(this.services.storage, profile);
@@ -80,16 +86,25 @@ export class SessionController {
   /** Signs out at the user's request, which also deletes their drafts and unsent writes. */
   async signOut(): Promise<void> {
     const userId = this.store.getState().session?.member.id;
-    await this.endSession(null);
     if (!userId) return;
-    await removeEntries(this.services.storage, getKeyPrefix('draft', userId));
-    await removeEntries(this.services.storage, getKeyPrefix('queue', userId));
+    const { storage, localFiles } = this.services;
+    // Auth can block on a stalled network, so the removals do not wait for it.
+    await Promise.all([
+      this.endSession(null),
+      removeEntries(storage, getKeyPrefix('draft', userId)),
+      removeEntries(storage, getKeyPrefix('queue', userId)),
+    ]);
+    await removeUnreferencedFiles(localFiles, storage);
   }
 
   private async restoreSession(): Promise<void> {
     try {
       const profile = await readStoredProfile(this.services.storage);
       if (profile) await this.activateProfile(profile);
+      // The iOS keychain survives a reinstall, and would keep the previous user's token.
+      else this.services.auth.signOut().catch(console.warn);
+    } catch (error) {
+      console.warn(error);
     } finally {
       this.store.setState({ isRestored: true });
     }
@@ -122,10 +137,12 @@ export class SessionController {
   private async revalidateSession(): Promise<void> {
     this.hasMissedAccessChange = this.isRevalidating;
     if (this.isRevalidating || !this.store.getState().session) return;
+    const { generation } = this;
     this.isRevalidating = true;
     try {
       if (!(await this.openSession())) await this.endSession('unauthenticated');
     } catch (error) {
+      if (generation !== this.generation) return;
       if (error instanceof AppError && SESSION_ENDING_CODES.includes(error.code))
         await this.endSession(error.code);
       else this.hasMissedAccessChange = true;
@@ -145,6 +162,7 @@ export class SessionController {
   /** Keeps drafts and unsent writes, which are sent when the same user signs in again. */
   private async endSession(endReason: ErrorCode | null): Promise<void> {
     if (!this.store.getState().session) return;
+    this.generation++;
     this.closeWorkspace();
     this.store.setState({ session: null, endReason });
     await Promise.all([

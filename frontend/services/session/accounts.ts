@@ -12,7 +12,7 @@ const PENDING_SIGN_UP_KEY = 'pendingSignUp';
 export const signUpSchema = newTenantSchema.extend({ email: emailSchema });
 const pendingSignUpSchema = signUpSchema.omit({ password: true });
 
-export type SignUpInput = z.infer<typeof signUpSchema>;
+type SignUpInput = z.infer<typeof signUpSchema>;
 export type PendingSignUp = z.infer<typeof pendingSignUpSchema>;
 
 /** Creates the Auth account, or signs in to the one that an interrupted attempt created. */

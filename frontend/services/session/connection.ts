@@ -12,7 +12,7 @@ export interface ConnectionState {
   lastOnlineAt: Instant | undefined;
 }
 
-export interface Connection {
+interface Connection {
   store: StoreApi<ConnectionState>;
   setNetworkConnected(isConnected: boolean): void;
   /** Detects a network that accepts connections and never answers. */

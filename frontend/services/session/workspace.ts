@@ -57,7 +57,7 @@ export async function openWorkspace(
     connection.setServerReachable(false, FIRST_RESPONSE_TIMEOUT_MS);
     const stopFunctions = [
       cache.stopPersisting,
-      () => writeQueue.pauseSending(),
+      () => writeQueue.closeQueue(),
       connection.store.subscribe((state, previousState) => {
         if (!state.isOnline || previousState.isOnline) return;
         writeQueue.resumeSending();

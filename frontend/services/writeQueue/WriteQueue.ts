@@ -62,6 +62,7 @@ export class WriteQueue {
   private lastSequenceNumber = 0;
   private lastEnqueue: Promise<unknown> = Promise.resolve();
   private isPaused = true;
+  private isClosed = false;
   private isSending = false;
   private retryCount = 0;
   private retryTimer?: ReturnType<typeof setTimeout>;
@@ -128,6 +129,7 @@ export class WriteQueue {
   }
 
   resumeSending(): void {
+    if (this.isClosed) return;
     this.isPaused = false;
     this.retryCount = 0;
     void this.sendWrites();
@@ -136,6 +138,12 @@ export class WriteQueue {
   pauseSending(): void {
     this.isPaused = true;
     clearTimeout(this.retryTimer);
+  }
+
+  /** Stops sending permanently. Sign-out or the user's next queue now owns the stored entries. */
+  closeQueue(): void {
+    this.isClosed = true;
+    this.pauseSending();
   }
 
   private async sendWrites(): Promise<void> {
@@ -163,7 +171,8 @@ export class WriteQueue {
     try {
       await this.options.sendWrite(write);
     } catch (error) {
-      if (isRetryable(error)) throw error;
+      // Storing a rejection after `closeQueue` would restore an entry that has been deleted.
+      if (this.isClosed || isRetryable(error)) throw error;
       const { code, parameters } =
         error instanceof AppError ? error : new AppError('internal', String(error));
       const rejectedWrite = { ...write, rejection: { code, parameters } };

@@ -7,11 +7,18 @@ export interface WriteOutcome {
   isQueued: boolean;
 }
 
+/** Moves a form's input between its draft and the queue, so that one of them always holds it. */
+export interface DraftTransfer {
+  /** Called once the write is in device storage. */
+  removeDraft(): Promise<void>;
+  /** Called on rejection. Returns false if the form has closed, which keeps the write queued. */
+  restoreDraft(): Promise<boolean>;
+}
+
 interface SubmitOptions {
   newOperationId: string;
   timeoutMs: number;
-  /** Called once the write is in device storage. */
-  onStored?(): void;
+  draftTransfer?: DraftTransfer;
 }
 
 /** Resolves when the write is sent (with `undefined`), rejected, or `timeoutMs` has passed. */
@@ -37,7 +44,7 @@ function waitForSettlement(
 
 /**
  * Queues `request` and waits up to `timeoutMs` for the server. A rejection within that time is
- * thrown, and its entry is dropped, because the caller's form still holds the input.
+ * thrown, and its entry is dropped unless that entry is the only copy of a form's input.
  */
 export async function submitWrite(
   queue: WriteQueue,
@@ -50,11 +57,14 @@ export async function submitWrite(
   queue.setAwaited(operationId, true);
   try {
     await queue.enqueueWrite(request, operationId);
-    options.onStored?.();
+    // The write is stored, so a failure to remove its draft must not fail the submission.
+    options.draftTransfer?.removeDraft().catch(console.warn);
 
     const write = await waitForSettlement(queue, operationId, options.timeoutMs);
     if (!write?.rejection) return { isQueued: write !== undefined };
-    if (operationId === options.newOperationId) await queue.discardWrite(operationId);
+    const isInputRestored = (await options.draftTransfer?.restoreDraft()) ?? true;
+    if (isInputRestored && operationId === options.newOperationId)
+      await queue.discardWrite(operationId);
     throw new AppError(
       write.rejection.code,
       `Write ${operationId} was rejected`,

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { buildNewLead } from '@tonnebook/shared/crm/leads';
 import { DEFAULT_BRANDING } from '@tonnebook/shared/records/branding';
 
-export const TENANT_ID = 'tenant-1';
+const TENANT_ID = 'tenant-1';
 export const CURRENT_USER_ID = 'user-1';
 
 /** Adds the metadata that every stored record has. */

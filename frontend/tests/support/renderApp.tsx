@@ -6,6 +6,8 @@ import { hideToast } from '../../services/toast';
 import { buildMember, buildTenant } from './builders';
 import { createFakeServices } from './fakeServices';
 
+export const APP_DIRECTORY = path.join(__dirname, '../../app');
+
 interface RenderOptions {
   /** Overrides of the signed-in member, who is an Admin by default; `null` is signed out. */
   member?: object | null;
@@ -44,7 +46,7 @@ export async function renderApp(initialUrl: string, options: RenderOptions = {})
   await options.prepareServices?.(services);
   hideToast();
 
-  renderRouter(path.join(__dirname, '../../app'), {
+  renderRouter(APP_DIRECTORY, {
     initialUrl,
     wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
   });

@@ -4,12 +4,11 @@ import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import TabScreen from '../../../components/layout/TabScreen';
-import AppText from '../../../components/ui/AppText';
 import Badge from '../../../components/ui/Badge';
 import Button from '../../../components/ui/Button';
-import Column from '../../../components/ui/Column';
 import IconButton from '../../../components/ui/IconButton';
 import IconCircle from '../../../components/ui/IconCircle';
+import LabelledSection from '../../../components/ui/LabelledSection';
 import ListRow from '../../../components/ui/ListRow';
 import RowGroup from '../../../components/ui/RowGroup';
 import { MORE_MENU, type MenuItem } from '../../../constants/moreMenu';
@@ -54,10 +53,7 @@ export default function MoreScreen(): ReactElement {
       }
     >
       {MORE_MENU.map((section) => (
-        <Column key={section.name} gap="sm">
-          <AppText role="heading" variant="label" color="muted">
-            {t(`navigation.sections.${section.name}`)}
-          </AppText>
+        <LabelledSection key={section.name} label={t(`navigation.sections.${section.name}`)}>
           <RowGroup>
             {section.items
               .filter(({ roles }) => !roles || roles.includes(member.role))
@@ -72,7 +68,7 @@ export default function MoreScreen(): ReactElement {
                 />
               ))}
           </RowGroup>
-        </Column>
+        </LabelledSection>
       ))}
       <Button
         label={t('session.signOut')}

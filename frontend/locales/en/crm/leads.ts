@@ -17,8 +17,6 @@ export const leads = {
     exportDescription: 'To an Excel file',
   },
   filters: {
-    title: 'Filters',
-    activeTitle: 'Filters, some applied',
     grade: 'Grade',
     anyGrade: 'Any grade',
     apply: 'Show leads',

@@ -8,8 +8,6 @@ export const audit = {
     message: 'Everything your team creates, changes or deletes is recorded here.',
   },
   filter: {
-    title: 'Filters',
-    activeTitle: 'Filters, some are on',
     user: 'User',
     anyUser: 'Anyone',
     systemActor: 'Automatic changes, such as an invoice becoming overdue',

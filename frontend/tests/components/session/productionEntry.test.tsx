@@ -3,6 +3,7 @@ import { AppRegistry } from 'react-native';
 import { createFirebaseClient } from '../../../services/firebase/client';
 
 jest.mock('../../../services/firebase/client');
+jest.mock('expo-notifications', () => ({}));
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,

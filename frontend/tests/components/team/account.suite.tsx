@@ -4,11 +4,6 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
 import { advanceTime, pressButton, renderApp } from '../../support/renderApp';
 
-jest.mock('expo-local-authentication', () => ({
-  authenticateAsync: jest.fn(),
-  isEnrolledAsync: jest.fn(),
-}));
-
 const appStateListeners = new Set<(appState: string) => void>();
 
 function setBiometricResult(success: boolean) {

@@ -2,9 +2,8 @@ import { AppError } from '@tonnebook/shared/errors';
 import { getStringAsync } from 'expo-clipboard';
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { buildMember, CURRENT_USER_ID } from '../../support/builders';
+import { buildPaymentDeletionEntry } from '../../support/logBuilders';
 import { advanceTime, pressButton, renderApp } from '../../support/renderApp';
-
-jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
 
 const TRADER = buildMember({ id: 'user-2', name: 'Omar Haddad', role: 'Trader' });
 const INVITATION = {
@@ -14,17 +13,7 @@ const INVITATION = {
   status: 'Pending',
   expiresAt: Date.parse('2026-03-05T10:00:00Z'),
 };
-const PAYMENT_ENTRY = {
-  id: 'entry-1',
-  userId: TRADER.id,
-  action: 'delete',
-  entity: 'payments',
-  entityId: 'payment-1',
-  entityLabel: 'INV-0007',
-  subject: { currency: 'EUR', receivableId: 'receivable-1' },
-  before: { amount: '4000.00', date: '2026-03-19', receivableId: 'receivable-1' },
-  after: null,
-};
+const PAYMENT_ENTRY = buildPaymentDeletionEntry(TRADER.id);
 const records = { members: [TRADER], invitations: [INVITATION], auditEntries: [PAYMENT_ENTRY] };
 
 it.each([

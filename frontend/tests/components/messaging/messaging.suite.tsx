@@ -1,7 +1,8 @@
-import { DAY_MS, HOUR_MS } from '@tonnebook/shared/dates';
+import { HOUR_MS } from '@tonnebook/shared/dates';
 import { AppError } from '@tonnebook/shared/errors';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { buildLead, CURRENT_USER_ID } from '../../support/builders';
+import { buildEmailLog } from '../../support/logBuilders';
 import { buildQuotation } from '../../support/quotationBuilders';
 import { advanceTime, pressButton, renderApp } from '../../support/renderApp';
 import { buildTask } from '../crm/support';
@@ -9,26 +10,6 @@ import { buildTask } from '../crm/support';
 const PUSH_TOKEN = 'ExponentPushToken[phone]';
 const lead = buildLead({ id: 'lead-1' });
 const leadLink = { collection: 'leads', id: lead.id };
-
-function buildEmailLog(overrides = {}) {
-  return {
-    id: 'email-1',
-    senderId: CURRENT_USER_ID,
-    to: 'rahul@mundra.example',
-    subject: 'Zorba for March',
-    body: 'We have 75 t ready.',
-    attachmentNames: ['Q-0001.pdf'],
-    relatedCollection: 'leads',
-    relatedId: lead.id,
-    status: 'Failed',
-    failure: 'deferred',
-    sentAt: null,
-    attemptCount: 1,
-    nextAttemptAt: null,
-    retryExpiresAt: Date.now() + DAY_MS,
-    ...overrides,
-  };
-}
 
 function buildDueTask(hoursAhead: number, overrides = {}) {
   const dueAt = Date.now() + hoursAhead * HOUR_MS;

@@ -1,16 +1,13 @@
 import { AppError } from '@tonnebook/shared/errors';
 import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { buildLead } from '../../support/builders';
 import { pressButton, renderApp } from '../../support/renderApp';
 
-jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-jest.mock('expo-file-system', () => ({
-  ...jest.requireActual('expo-file-system'),
-  File: jest.fn((uri) => ({ base64: async () => `content of ${uri}` })),
-}));
-
-const ASSET = { name: 'buyers.csv', uri: 'file:///cache/buyers.csv', size: 120 };
+const FILE_CONTENT = 'Name,Trading as';
+const pickedFile = new File(Paths.cache, 'buyers.csv');
+const ASSET = { name: 'buyers.csv', uri: pickedFile.uri, size: 120 };
 const RATE = { fromCurrency: 'USD', toCurrency: 'AED', rate: '3.6725', date: '2026-03-05' };
 
 function buildPreview(records: object[], issues: object[] = []) {
@@ -37,18 +34,19 @@ async function pressButtons(...names: (string | RegExp)[]) {
 }
 
 beforeEach(() => {
+  pickedFile.write(FILE_CONTENT);
   jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets: [ASSET] });
 });
 
 describe('choosing a file', () => {
-  it("sends the content of the picker's cached copy", async () => {
+  it('sends the content of the picked file', async () => {
     const previewLeadImport = jest.fn(() => buildPreview([buildLead()]));
     await renderApp('/import/leads', { commands: { previewLeadImport } });
 
     await pressButtons('Choose a file');
 
     expect(previewLeadImport).toHaveBeenCalledWith(
-      { fileName: 'buyers.csv', base64: `content of ${ASSET.uri}`, options: {} },
+      { fileName: 'buyers.csv', base64: btoa(FILE_CONTENT), options: {} },
       expect.anything(),
     );
   });

@@ -8,9 +8,6 @@ import { buildLead } from '../../support/builders';
 import { buildCopperPrice, buildQuotation } from '../../support/quotationBuilders';
 import { pressButton, renderApp } from '../../support/renderApp';
 
-jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-
 const FILE_NAME = 'Quotation QT-2027-0001.pdf';
 
 let pickedDirectory: Directory;
@@ -21,10 +18,10 @@ beforeEach(() => {
   pickedDirectory.create();
   jest.spyOn(Directory, 'pickDirectoryAsync').mockResolvedValue(pickedDirectory);
   jest.mocked(shareAsync).mockReset();
-  jest.mocked(printToFileAsync).mockImplementation(async ({ html }) => {
+  jest.mocked(printToFileAsync).mockImplementation(async ({ html, base64 }) => {
     const file = new File(Paths.cache, `${randomUUID()}.pdf`);
     file.write(html);
-    return { uri: file.uri, numberOfPages: 1 };
+    return { uri: file.uri, numberOfPages: 1, base64: base64 && (await file.base64()) };
   });
 });
 
@@ -51,6 +48,16 @@ describe('saving a PDF on the phone', () => {
       expect.objectContaining({ width: 595, height: 842 }),
     );
     expect(await pickedDirectory.list()[0].text()).toContain('7,200.00');
+  });
+
+  it('needs no access to the printed file, which Expo Go on Android denies', async () => {
+    jest
+      .mocked(printToFileAsync)
+      .mockResolvedValue({ uri: 'file:///outside/print.pdf', base64: btoa('%PDF-1.4') });
+
+    await deviceFiles.saveFile({ fileName: FILE_NAME, html: '' });
+
+    expect(await pickedDirectory.list()[0].text()).toBe('%PDF-1.4');
   });
 
   it('keeps an existing file and numbers the new one', async () => {
@@ -105,7 +112,7 @@ describe('sharing a PDF on the phone', () => {
     });
 
     await pressButton('Create quotation');
-    await pressButton('Grade');
+    await pressButton(/^Grade:/);
     fireEvent.changeText(screen.getByLabelText('Search or type your own'), 'Millberry');
     fireEvent.press(await screen.findByRole('radio', { name: /Barley/ }));
     fireEvent.changeText(await screen.findByLabelText('Quantity'), '20');

@@ -2,45 +2,16 @@ import { AppError } from '@tonnebook/shared/errors';
 import { launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { Linking, Share } from 'react-native';
-import { buildLead, buildRecord, CURRENT_USER_ID } from '../../support/builders';
+import { buildLead } from '../../support/builders';
+import { buildOffer } from '../../support/portalBuilders';
 import { advanceTime, pressButton, renderApp } from '../../support/renderApp';
-
-jest.mock('expo-image-picker', () => ({
-  launchCameraAsync: jest.fn(),
-  requestCameraPermissionsAsync: jest.fn(),
-}));
-jest.mock('expo-image-manipulator', () => {
-  const image = {
-    width: 4000,
-    height: 3000,
-    release() {},
-    saveAsync: async () => ({ base64: '/9j/AA==' }),
-  };
-  const context = { release() {}, resize: () => context, renderAsync: async () => image };
-  return { ImageManipulator: { manipulate: () => context }, SaveFormat: { JPEG: 'jpeg' } };
-});
 
 const OFFER_URL = 'https://pages.test.example/gallery/gulf/zorba';
 const MESSAGE = `Zorba 95/2\nGrade: Zorba\nQuantity: 75 t\nPort: FOB Jebel Ali\nPrice: USD 2,150.00/t\n${OFFER_URL}`;
-const offer = buildRecord({
-  ownerId: CURRENT_USER_ID,
-  title: 'Zorba 95/2',
-  description: '',
-  grade: 'Zorba',
-  tonnes: '75',
-  port: 'Jebel Ali',
-  incoterm: 'FOB',
-  price: '2150',
-  currency: 'USD',
-  photos: [],
-  contactPhone: '',
-  isPublic: true,
-  slug: 'zorba',
-});
+const offer = buildOffer();
 
 const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
 const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
-beforeEach(() => jest.clearAllMocks());
 
 function renderOffers(url: string, overrides = {}, leads: object[] = []) {
   return renderApp(url, {

@@ -1,23 +1,12 @@
 import { screen } from 'expo-router/testing-library';
 import { Linking, Platform, Share } from 'react-native';
 import { buildLead } from '../../support/builders';
+import { KYC_DETAILS, KYC_DOCUMENT } from '../../support/portalBuilders';
 import { advanceTime, pressButton, renderApp } from '../../support/renderApp';
 
 const KYC_URL = 'https://pages.test.example/kyc/token';
 const SIGNED_URL = 'https://pages.test.example/media/file?signature=secret';
 const SUBMITTED = { kycStatus: 'Submitted', kycSubmittedAt: 1_700_000_000_000 };
-const document = {
-  id: 'file-1',
-  fileName: 'licence.pdf',
-  mimeType: 'application/pdf',
-  byteCount: 1_300_000,
-};
-const details = {
-  registrationNumber: 'U27100',
-  taxId: '24AABCM4821',
-  address: 'Plot 18',
-  bankName: 'Harbour Bank',
-};
 
 function renderKyc(url: string, kycState: object, options = {}) {
   const customer = buildLead({ id: 'customer-1', address: '', leadId: null, ...kycState });
@@ -25,8 +14,8 @@ function renderKyc(url: string, kycState: object, options = {}) {
     records: { customers: [customer] },
     commands: {
       sendKycLink: () => ({ url: KYC_URL, emailStatus: null }),
-      getKycSubmission: () => ({ details, documents: [document] }),
-      getKycDocument: () => ({ ...document, url: SIGNED_URL }),
+      getKycSubmission: () => ({ details: KYC_DETAILS, documents: [KYC_DOCUMENT] }),
+      getKycDocument: () => ({ ...KYC_DOCUMENT, url: SIGNED_URL }),
       approveKyc: () => null,
     },
     ...options,
@@ -85,7 +74,7 @@ describe('the KYC review', () => {
 
   it('writes neither the details nor a signed URL to device storage', async () => {
     const { storage } = await renderKyc('/kyc/customer-1', SUBMITTED);
-    await screen.findByText(details.taxId);
+    await screen.findByText(KYC_DETAILS.taxId);
     await pressButton(/licence\.pdf/);
 
     await advanceTime(10_000);

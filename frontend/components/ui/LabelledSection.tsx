@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import AppText from '../ui/AppText';
-import Column from '../ui/Column';
+import AppText from './AppText';
+import Column from './Column';
 
 type Props = { label: string; children: ReactNode };
 

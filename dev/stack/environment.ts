@@ -8,7 +8,7 @@ export const RUNTIME_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'tmp');
 
 type Environment = Record<string, string>;
 
-function getPortOffset(): number {
+export function getPortOffset(): number {
   return Number(process.env.TONNEBOOK_PORT_OFFSET ?? 0);
 }
 

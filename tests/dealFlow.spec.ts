@@ -7,7 +7,6 @@ import {
   fillFields,
   getButton,
   getText,
-  getTopSheet,
   openTab,
   pickOption,
   submitSheet,

@@ -15,8 +15,9 @@ import { exitLauncher, runLauncher, runProcess } from '../stack/processes';
 import { startStack } from '../stack/startStack';
 import { exportWebApp, serveWebApp } from '../stack/webExport';
 
-// Tests have their own ports, so that they can run beside `npm run dev`.
-process.env.TONNEBOOK_PORT_OFFSET ??= '2000';
+// Tests have their own ports, so that they can run beside `npm run dev`. An offset of 2000 would
+// give Firestore port 10080, which `fetch` blocks.
+process.env.TONNEBOOK_PORT_OFFSET ??= '2100';
 
 runLauncher(async () => {
   const separatorIndex = process.argv.includes('--')

@@ -183,6 +183,7 @@ test('a month of trade gives every amount to the cent', { tag: '@billing' }, asy
     await expect(getText(page, 'Completed')).toBeVisible();
     await getButton(page, 'Collect INV-2026-0002').click();
     await getButton(page, /^Customer ledger/).click();
+    await page.getByRole('radio', { name: 'All time' }).click();
     await expect(getText(page, 'Bal. 165,368.73')).toBeVisible();
     await captureScreen(page, 'billing/ledger');
     await expectPdfText(page, 'Statement PDF', 'statement', ['Balance due USD 165,368.73']);

@@ -1,5 +1,6 @@
 import { createCompany } from '../fixtures/accounts';
 import { insertLead } from '../fixtures/records';
+import { seedAuditLog } from './auditLog';
 import { seedBilling } from './billing';
 import { seedCompany } from './company';
 import { seedCrm, seedTimelines } from './crm';
@@ -45,5 +46,5 @@ export async function seedCompanies(): Promise<void> {
     runSequentially(company, [seedBilling, seedReports]),
     runSequentially(company, [seedQuotations, seedPortal, seedTeam]),
   ]);
-  await runSequentially(company, [seedMessaging, seedTimelines]);
+  await runSequentially(company, [seedMessaging, seedTimelines, seedAuditLog]);
 }

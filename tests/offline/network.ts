@@ -4,6 +4,8 @@ import { expect } from '../support/test';
 
 /** The app's own files stay available, as they do on a phone. */
 export async function goOffline(page: Page) {
+  // Chromium treats a fulfilled document as a public site, which needs this to reach the emulators.
+  await page.context().grantPermissions(['local-network-access']);
   await page.route(`${new URL(page.url()).origin}/**`, async (route) =>
     route.fulfill({ response: await route.fetch() }),
   );

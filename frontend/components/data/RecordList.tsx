@@ -65,6 +65,8 @@ export default function RecordList<Item extends { id: string }>({
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
+      // Lets a hardware keyboard scroll a list whose rows are not pressable.
+      tabIndex={0}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <>

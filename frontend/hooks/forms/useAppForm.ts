@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ErrorCode } from '@tonnebook/shared/commands/index';
 import { AppError } from '@tonnebook/shared/errors';
 import { useEffect, useState } from 'react';
@@ -8,7 +7,6 @@ import {
   type DefaultValues,
   type FieldPath,
   type FieldValues,
-  type Resolver,
   type UseFormReturn,
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +14,7 @@ import { AccessibilityInfo, Platform } from 'react-native';
 import type * as z from 'zod';
 import { getErrorMessage } from '../../services/errorMessages';
 import { useAction } from '../useAction';
+import { buildSchemaResolver } from './schemaResolver';
 
 /** What `FormScreen` and `FormSheet` need of a form. */
 export interface FormStatus {
@@ -51,7 +50,7 @@ export function useAppForm<Values extends FieldValues>({
   const { t } = useTranslation();
   const [errorMessage, setErrorMessage] = useState<string>();
   const methods = useForm<Values>({
-    resolver: zodResolver(schema) as Resolver<Values>,
+    resolver: buildSchemaResolver(schema),
     defaultValues: defaultValues as DefaultValues<Values>,
     mode: 'onTouched',
   });

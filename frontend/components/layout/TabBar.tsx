@@ -69,6 +69,7 @@ const createStyles = (theme: Theme) =>
   StyleSheet.create({
     bar: {
       alignItems: 'center',
+      paddingHorizontal: SPACING.xs,
       borderTopWidth: 1,
       borderColor: theme.border,
       backgroundColor: theme.sheet,

@@ -46,7 +46,9 @@ export default function CustomerLedger({ customer: { id, company } }: Props): Re
   return (
     <StackScreen
       title={t('billing.ledger.title')}
-      toolbar={<PillGroup options={periodOptions} value={period} onChange={setPeriod} />}
+      toolbar={
+        <PillGroup<LedgerPeriod> options={periodOptions} value={period} onChange={setPeriod} />
+      }
       footer={
         Boolean(ledgers.data?.length) && (
           <Button

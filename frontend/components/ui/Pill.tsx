@@ -1,24 +1,25 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { MIN_TOUCH_SIZE, RADII, type Theme } from '../../constants/theme';
 import { useStyles } from '../../contexts/ThemeContext';
 import AppText from './AppText';
 import Touchable from './Touchable';
 
-type Props = {
+type Props = Pick<ViewProps, 'onLayout'> & {
   label: string;
   onPress(): void;
   /** Omit it for a pill that is an action and not a choice. */
   isSelected?: boolean;
 };
 
-export default function Pill({ label, onPress, isSelected }: Props): ReactElement {
+export default function Pill({ label, onPress, isSelected, onLayout }: Props): ReactElement {
   const styles = useStyles(createStyles);
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-checked={isSelected}
       onPress={onPress}
+      onLayout={onLayout}
       style={styles.target}
     >
       <View style={[styles.pill, isSelected && styles.selected]}>

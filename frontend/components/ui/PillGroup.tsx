@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useRef, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import Pill from './Pill';
 import Row from './Row';
@@ -16,8 +16,18 @@ export default function PillGroup<Value extends string>({
   value,
   onChange,
 }: ChoiceProps<Value>): ReactElement {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const windowWidth = useWindowDimensions().width;
+
+  /** A link can open a screen with its last pill selected. */
+  function revealPill({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const hiddenWidth = layout.x + layout.width + SPACING.lg - windowWidth;
+    if (hiddenWidth > 0) scrollViewRef.current?.scrollTo({ x: hiddenWidth, animated: false });
+  }
+
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -30,6 +40,7 @@ export default function PillGroup<Value extends string>({
             label={option.label}
             isSelected={option.value === value}
             onPress={() => onChange(option.value)}
+            onLayout={option.value === value ? revealPill : undefined}
           />
         ))}
       </Row>

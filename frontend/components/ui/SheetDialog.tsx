@@ -115,6 +115,8 @@ export default function SheetDialog({
         accessibilityRole="none"
         accessibilityLabel=""
         enablePanDownToClose
+        // Over-drag adds padding below the sheet, which a browser scrolls into view on focus.
+        overDragResistanceFactor={0}
         enableContentPanningGesture={!hasOwnGestures}
         activeOffsetY={DRAG_THRESHOLDS}
         failOffsetX={DRAG_THRESHOLDS}

@@ -89,7 +89,7 @@ export const dashboard = {
   chart: { title: 'Deal value by month' },
   search: {
     title: 'Search',
-    label: 'Company, number, B/L or container',
+    label: 'Company or number',
     intro: {
       title: 'Find anything',
       message: 'Type a company, a document number, a bill of lading or a container number.',

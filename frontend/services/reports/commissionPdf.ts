@@ -142,14 +142,14 @@ export function buildCommissionPdf(
       ? undefined
       : i18n.t('reports.commission.pdf.provisional'),
     sections: [
+      {
+        type: 'text',
+        text: [i18n.t('reports.createdOn', { today }), ...openMonthNotes].join('\n'),
+      },
       buildSummaryTable(reports, baseCurrency),
       ...reports.flatMap((report) =>
         report.traders.map((trader) => buildTraderTable(report, trader, baseCurrency)),
       ),
-      {
-        type: 'text',
-        text: [...openMonthNotes, i18n.t('reports.createdOn', { today })].join('\n'),
-      },
     ],
   };
 }

@@ -72,6 +72,7 @@ export function buildPerformancePdf(
     title: i18n.t('reports.performance.title'),
     reference: formatMonth(report.month),
     sections: [
+      { type: 'text', text: i18n.t('reports.createdOn', { today }) },
       buildRankingTable(report),
       buildFigureTable(report, baseCurrency),
       {
@@ -79,7 +80,6 @@ export function buildPerformancePdf(
         title: i18n.t('reports.performance.guide.title'),
         text: [i18n.t('reports.performance.guide.scoring'), ...explanations].join('\n'),
       },
-      { type: 'text', text: i18n.t('reports.createdOn', { today }) },
     ],
   };
 }

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { connectAuthEmulator } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
 import { connectFunctionsEmulator } from 'firebase/functions';
@@ -26,3 +27,6 @@ const media = process.env.EXPO_PUBLIC_DEVICE_MEDIA
   : services.media;
 
 registerApp({ ...services, media });
+
+// The benchmarks navigate through this, as a tap does. A URL change would remount every screen.
+Object.assign(globalThis, { appRouter: router });

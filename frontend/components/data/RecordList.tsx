@@ -1,4 +1,5 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -39,6 +40,7 @@ export default function RecordList<Item extends { id: string }>({
   const { t } = useTranslation();
   const theme = useTheme();
   const isOnline = useIsOnline();
+  const isFocused = useIsFocused();
   const records = list.data ?? [];
   const noRecordsState = filters?.isActive ? (
     <NoMatchState searchText={filters.searchText} onClear={filters.clearFilters} />
@@ -60,7 +62,8 @@ export default function RecordList<Item extends { id: string }>({
       data={records}
       renderItem={renderItem}
       keyExtractor={(record) => record.id}
-      onEndReached={list.loadMore}
+      // In a browser a covered list measures zero, so it is always at its end.
+      onEndReached={isFocused ? list.loadMore : undefined}
       onEndReachedThreshold={0.3}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"

@@ -2,6 +2,8 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
+    // The backend tests mostly wait for the emulator, so this also suits two cores.
+    maxWorkers: 3,
     projects: [
       {
         test: {

@@ -34,4 +34,8 @@ function buildProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(buildProject), testTimeout: 240_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(buildProject),
+  maxWorkers: 2,
+  testTimeout: 240_000,
+};

@@ -18,7 +18,7 @@ export async function exportWebApp(stackDirectory: string): Promise<string> {
   await runProcess({
     name: 'The web export',
     command: 'expo',
-    args: ['export', '--platform', 'web', '--output-dir', outputDirectory],
+    args: ['export', '--max-workers', '4', '--platform', 'web', '--output-dir', outputDirectory],
     workingDirectory: DEV_DIRECTORY,
     environment: { ...buildAppEnvironment(LOOPBACK_HOST), TMPDIR: cacheDirectory },
     logPath: path.join(stackDirectory, 'export.log'),

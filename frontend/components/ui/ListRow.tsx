@@ -6,6 +6,7 @@ import Column from './Column';
 import type { ForegroundColor } from './foregroundColor';
 import Icon from './Icon';
 import Touchable from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
 type Props = {
   title: string;
@@ -33,6 +34,17 @@ export default function ListRow({
   onPress,
   hasChevron = Boolean(onPress) && !value,
 }: Props): ReactElement {
+  const isLargeText = useIsLargeText();
+  const trailingContent = Boolean(value || trailing) && (
+    <View style={isLargeText ? styles.stackedTrailing : styles.trailing}>
+      {Boolean(value) && (
+        <AppText variant="bodyStrong" align={isLargeText ? 'left' : 'right'} isNumeric>
+          {value}
+        </AppText>
+      )}
+      {trailing}
+    </View>
+  );
   const content = (
     <>
       {leading}
@@ -45,17 +57,9 @@ export default function ListRow({
             {subtitle}
           </AppText>
         )}
+        {isLargeText && trailingContent}
       </Column>
-      {Boolean(value || trailing) && (
-        <Column align="end" style={styles.trailing}>
-          {Boolean(value) && (
-            <AppText variant="bodyStrong" align="right" isNumeric>
-              {value}
-            </AppText>
-          )}
-          {trailing}
-        </Column>
-      )}
+      {!isLargeText && trailingContent}
       {hasChevron && <Icon name="chevron-forward" size={16} color="muted" />}
     </>
   );
@@ -76,5 +80,6 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingVertical: 10,
   },
-  trailing: { maxWidth: '55%', gap: 2 },
+  trailing: { maxWidth: '55%', alignItems: 'flex-end', gap: 2 },
+  stackedTrailing: { alignItems: 'flex-start', gap: 2 },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { MIN_TOUCH_SIZE, RADII, type Theme } from '../../constants/theme';
+import { MIN_TOUCH_SIZE, RADII, SPACING, type Theme } from '../../constants/theme';
 import { useStyles } from '../../contexts/ThemeContext';
 import AppText from './AppText';
 import Touchable from './Touchable';
@@ -33,7 +33,7 @@ export default function Pill({ label, onPress, isSelected, onLayout }: Props): R
 
 const createStyles = (theme: Theme) =>
   StyleSheet.create({
-    target: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+    target: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingVertical: SPACING.xs },
     pill: {
       paddingHorizontal: 15,
       paddingVertical: 8,

@@ -1,5 +1,5 @@
-import { useRef, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, type LayoutChangeEvent } from 'react-native';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import Pill from './Pill';
 import Row from './Row';
@@ -17,13 +17,14 @@ export default function PillGroup<Value extends string>({
   onChange,
 }: ChoiceProps<Value>): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
+  const [rightEdges, setRightEdges] = useState<Record<string, number>>({});
   const windowWidth = useWindowDimensions().width;
+  const scrollOffset = Math.max(0, (rightEdges[value] ?? 0) + SPACING.xxl - windowWidth);
 
-  /** A link can open a screen with its last pill selected. */
-  function revealPill({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    const hiddenWidth = layout.x + layout.width + SPACING.lg - windowWidth;
-    if (hiddenWidth > 0) scrollViewRef.current?.scrollTo({ x: hiddenWidth, animated: false });
-  }
+  // A link can select a pill that is outside the screen.
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ x: scrollOffset, animated: false });
+  }, [scrollOffset]);
 
   return (
     <ScrollView
@@ -40,7 +41,9 @@ export default function PillGroup<Value extends string>({
             label={option.label}
             isSelected={option.value === value}
             onPress={() => onChange(option.value)}
-            onLayout={option.value === value ? revealPill : undefined}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setRightEdges((edges) => ({ ...edges, [option.value]: layout.x + layout.width }))
+            }
           />
         ))}
       </Row>
